@@ -1,0 +1,3 @@
+// Hermes has neither, so code that depends on them must fail here as well.
+delete Intl.RelativeTimeFormat;
+delete Intl.PluralRules;
