@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import ActionButton from './ActionButton';
+import EmptyListView from './EmptyListView';
+import ConnectionIllustration from './illustrations/ConnectionIllustration';
+
+export default function LoadErrorView({ error, isOffline = false, onRetry }) {
+  const { t } = useTranslation('common');
+  const isRefusal = error?.status >= 400 && error.status < 500;
+  const errorMessage = isRefusal ? error.message : t('loadError.message');
+
+  return (
+    <EmptyListView
+      illustration={<ConnectionIllustration />}
+      title={isOffline ? t('loadError.offlineTitle') : t('loadError.title')}
+      message={isOffline ? t('loadError.offlineMessage') : errorMessage}
+    >
+      <ActionButton
+        label={t('loadError.action')}
+        icon="refresh"
+        onPress={() => onRetry()}
+      />
+    </EmptyListView>
+  );
+}

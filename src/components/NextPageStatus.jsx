@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useThemeColors } from '../styles/theme';
+import { sizes, spacing } from '../styles/tokens';
+import TextButton from './TextButton';
+import Typography from './Typography';
+
+/** The end of a list whose paginated `query` has a further page: loading, failed or offline. */
+export default function NextPageStatus({ query, skeleton }) {
+  const { t } = useTranslation('common');
+  const colors = useThemeColors();
+
+  if (query.isPaused || (query.isError && !query.isFetching)) {
+    return (
+      <View style={styles.row}>
+        <Typography color="textSupporting">
+          {t('loadError.nextPage')}
+        </Typography>
+        <TextButton
+          label={t('loadError.action')}
+          onPress={() => query.fetchNextPage()}
+        />
+      </View>
+    );
+  }
+  return (
+    skeleton ?? (
+      <ActivityIndicator
+        aria-label={t('loading')}
+        color={colors.brandStroke}
+        style={styles.row}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../styles/theme';
+import { sizes, spacing } from '../styles/tokens';
+import Icon from './Icon';
+import TextButton from './TextButton';
+import Typography from './Typography';
+
+export default function OfflineBar({ onRetry }) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+
+  return (
+    <View style={styles.bar}>
+      <Icon name="cloud-offline-outline" color="onInverse" />
+      <Typography
+        role="alert"
+        aria-live="polite"
+        weight="bold"
+        color="onInverse"
+        style={styles.text}
+      >
+        {t('offline')}
+      </Typography>
+      {onRetry && (
+        <TextButton
+          label={t('retry')}
+          color="inverseAction"
+          onPress={() => onRetry()}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.inverse,
+  },
+  text: { flex: 1 },
+}));

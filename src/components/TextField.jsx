@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { createThemedStyles, useThemeColors } from '../styles/theme';
+import { baseInputStyle, sizes, spacing, textVariants } from '../styles/tokens';
+import FieldFrame from './FieldFrame';
+import Icon from './Icon';
+import Typography from './Typography';
+
+const MULTILINE_MIN_HEIGHT = 132;
+
+export default function TextField({
+  label,
+  value,
+  placeholder,
+  error,
+  hint,
+  prefix,
+  trailing,
+  counter,
+  multiline = false,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const colors = useThemeColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const isLabelRaised = isFocused || Boolean(value || prefix || error);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <FieldFrame
+      label={label}
+      isLabelRaised={isLabelRaised}
+      isFocused={isFocused}
+      error={error}
+      hint={hint}
+      style={style}
+    >
+      <View style={styles.row}>
+        {prefix && (
+          <View style={styles.prefix}>
+            <Typography variant="prose" weight="bold">
+              {prefix}
+            </Typography>
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error || hint}
+          value={value}
+          placeholder={isLabelRaised ? placeholder : undefined}
+          placeholderTextColor={colors.textHint}
+          cursorColor={colors.brandStroke}
+          selectionColor={colors.brand}
+          multiline={multiline}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[styles.input, multiline && styles.multilineInput, inputStyle]}
+          {...inputProps}
+        />
+        {trailing}
+        {Boolean(error) && !trailing && !multiline && (
+          <Icon name="alert-circle" color="danger" />
+        )}
+      </View>
+      {counter && (
+        <Typography
+          variant="caption"
+          color={error ? 'danger' : 'textSupporting'}
+          align="right"
+          style={styles.counter}
+        >
+          {counter}
+        </Typography>
+      )}
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  prefix: {
+    paddingRight: spacing.md,
+    borderRightWidth: 1,
+    borderRightColor: colors.chipOutline,
+  },
+  input: { ...baseInputStyle, color: colors.text },
+  multilineInput: {
+    minHeight: MULTILINE_MIN_HEIGHT,
+    paddingTop: spacing.lg,
+    lineHeight: textVariants.prose.lineHeight,
+    verticalAlign: 'top',
+  },
+  counter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,3 @@
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}
