@@ -61,7 +61,8 @@ const MAKER_LOGO = createAlternation(`
 const MAKER_PATTERN = new RegExp(`${COMPANY_TERM}|^.?${MAKER_LOGO}.?$`, 'i');
 
 // A strength or a variant code after the name, as in "Dolo 650" or "Pan-D".
-const VARIANT_SUFFIX_PATTERN = /[A-Za-z]{3}(?:\W*\d{1,4}|[ -][A-Z]{1,3}[ \d]*)$/;
+const VARIANT_SUFFIX_PATTERN =
+  /[A-Za-z]{3}(?:\W*\d{1,4}|[ -][A-Z]{1,3}[ \d]*)$/;
 // Too short for a whole name, or a lower-case part of a sentence.
 const FRAGMENT_PATTERN = /^(?:.{1,3}|[^A-Z]*)$/;
 

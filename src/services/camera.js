@@ -1,0 +1,7 @@
+import { useCameraPermission } from 'react-native-vision-camera';
+
+import TextScanner from './TextScanner';
+
+export function createCamera() {
+  return { TextScanner, useCameraPermission };
+}
