@@ -8,17 +8,35 @@ const UNCOMPILED_PACKAGES = [
   'react-native',
   'react-redux',
 ];
+const UNIT_TEST_DIRECTORIES = '__tests__/(components|services|styles|utils)/';
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['__tests__', 'dev', 'src'],
-  testMatch: ['**/*.test.{js,jsx}'],
   transform: { '\\.(jsx|mjs)$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./__tests__/support/setup.js'],
+};
+
+module.exports = {
   // The first render of a cold run includes compiling React Native.
-  testTimeout: 120_000,
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      testRegex: `${UNIT_TEST_DIRECTORIES}.+\\.test\\.jsx?$`,
+    },
+    {
+      ...sharedConfig,
+      displayName: 'integration',
+      testRegex: '\\.test\\.jsx?$',
+      testPathIgnorePatterns: [UNIT_TEST_DIRECTORIES],
+      globalSetup: './__tests__/support/globalSetup.js',
+      globalTeardown: './__tests__/support/globalTeardown.js',
+    },
+  ],
 };

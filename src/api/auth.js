@@ -1,0 +1,11 @@
+export function requestOtp(httpClient, phone) {
+  return httpClient.post('/auth/otp/request', { phone });
+}
+
+export function verifyOtp(httpClient, { phone, code }) {
+  return httpClient.post('/auth/otp/verify', { phone, code });
+}
+
+export function revokeLogin(httpClient, refreshToken) {
+  return httpClient.post('/auth/sign-out', { refreshToken });
+}

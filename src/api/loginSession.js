@@ -1,0 +1,74 @@
+import { createCancellationError } from './ApiError';
+
+/**
+ * Owns the tokens of the signed-in user. It lives outside React, so that
+ * requests, the event stream and background tasks share one refresh.
+ */
+export function createLoginSession({ tokenStorage, exchangeRefreshToken }) {
+  const endListeners = new Set();
+  let lifetime = new AbortController();
+  let tokensPromise = null;
+  let pendingRefresh = null;
+
+  function getTokens() {
+    // An unreadable keychain entry leads to sign-in, which replaces it.
+    tokensPromise ??= tokenStorage.loadTokens().catch(() => null);
+    return tokensPromise;
+  }
+
+  async function saveTokens(tokens) {
+    tokensPromise = Promise.resolve(tokens);
+    await tokenStorage.saveTokens(tokens);
+  }
+
+  async function end() {
+    lifetime.abort();
+    lifetime = new AbortController();
+    tokensPromise = Promise.resolve(null);
+    endListeners.forEach(listener => listener());
+    await tokenStorage.clearTokens();
+  }
+
+  async function rotateTokens(refreshToken) {
+    try {
+      const tokens = await exchangeRefreshToken(refreshToken);
+      await saveTokens(tokens);
+      return tokens.accessToken;
+    } catch (error) {
+      if (error.isRefusal && error.status === 401) {
+        await end();
+      }
+      throw error;
+    } finally {
+      pendingRefresh = null;
+    }
+  }
+
+  /** Resolves to an access token that is newer than `rejectedAccessToken`. */
+  async function refreshAccessToken(rejectedAccessToken) {
+    const tokens = await getTokens();
+    if (!tokens) {
+      throw createCancellationError();
+    }
+    if (tokens.accessToken !== rejectedAccessToken) {
+      return tokens.accessToken;
+    }
+    pendingRefresh ??= rotateTokens(tokens.refreshToken);
+    return pendingRefresh;
+  }
+
+  function subscribeToEnd(listener) {
+    endListeners.add(listener);
+    return () => endListeners.delete(listener);
+  }
+
+  return {
+    start: saveTokens,
+    end,
+    subscribeToEnd,
+    /** Returns the signal that aborts when the current login ends. */
+    getSignal: () => lifetime.signal,
+    getTokens,
+    refreshAccessToken,
+  };
+}

@@ -1,0 +1,3 @@
+export function useBlockedFirms() {}
+export function useBlockFirm() {}
+export function useUnblockFirm() {}

@@ -1,0 +1,37 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+
+import { useSessionLifecycle } from '../hooks/useSessionLifecycle';
+import SplashScreen from '../screens/SplashScreen';
+import QueryProvider from '../store/QueryProvider';
+import { selectSessionStatus } from '../store/sessionSlice';
+import { useIsDarkScheme, useThemeColors } from '../styles/theme';
+import SignedInStack from './SignedInStack';
+import SignedOutStack from './SignedOutStack';
+
+function useNavigationTheme() {
+  const colors = useThemeColors();
+  return {
+    ...DefaultTheme,
+    dark: useIsDarkScheme(),
+    colors: { ...DefaultTheme.colors, background: colors.canvas },
+  };
+}
+
+export default function RootNavigator() {
+  useSessionLifecycle();
+  const sessionStatus = useSelector(selectSessionStatus);
+  const theme = useNavigationTheme();
+
+  if (sessionStatus === 'restoring') {
+    return <SplashScreen />;
+  }
+  // The key gives each login its own cache and navigation history.
+  return (
+    <QueryProvider key={sessionStatus}>
+      <NavigationContainer theme={theme}>
+        {sessionStatus === 'signedIn' ? <SignedInStack /> : <SignedOutStack />}
+      </NavigationContainer>
+    </QueryProvider>
+  );
+}

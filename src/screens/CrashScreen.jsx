@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import ActionButton from '../components/ActionButton';
+import EmptyListView from '../components/EmptyListView';
+import ConnectionIllustration from '../components/illustrations/ConnectionIllustration';
+import { useServices } from '../hooks/useServices';
+import { clearOfflineCache } from '../store/offlineCache';
+import { createThemedStyles } from '../styles/theme';
+
+export default function CrashScreen({ resetErrorBoundary }) {
+  const { t } = useTranslation('errors');
+  const styles = useStyles();
+  const { storage } = useServices();
+
+  async function restartApp() {
+    // A cached response that caused the error would cause it at every launch.
+    await clearOfflineCache(storage);
+    resetErrorBoundary();
+  }
+
+  return (
+    <View style={styles.screen}>
+      <EmptyListView
+        illustration={<ConnectionIllustration />}
+        title={t('crash.title')}
+        message={t('crash.message')}
+      >
+        <ActionButton
+          label={t('crash.restart')}
+          icon="refresh"
+          onPress={restartApp}
+        />
+      </EmptyListView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.card },
+}));
