@@ -35,9 +35,11 @@ const GLYPHS_BY_FORM = {
   tablet: TABLET_GLYPH,
   lozenge: TABLET_GLYPH,
   capsule: CAPSULE_GLYPH,
+  rotacap: CAPSULE_GLYPH,
   cream: TUBE_GLYPH,
   gel: TUBE_GLYPH,
   ointment: TUBE_GLYPH,
+  paste: TUBE_GLYPH,
 };
 
 export default function DosageFormTile({ form, size = sizes.tile, style }) {

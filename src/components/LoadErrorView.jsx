@@ -6,8 +6,9 @@ import ConnectionIllustration from './illustrations/ConnectionIllustration';
 
 export default function LoadErrorView({ error, isOffline = false, onRetry }) {
   const { t } = useTranslation('common');
-  const isRefusal = error?.status >= 400 && error.status < 500;
-  const errorMessage = isRefusal ? error.message : t('loadError.message');
+  const errorMessage = error?.isRefusal
+    ? error.message
+    : t('loadError.message');
 
   return (
     <EmptyListView

@@ -7,7 +7,7 @@ import Icon from './Icon';
 import TextButton from './TextButton';
 import Typography from './Typography';
 
-export default function OfflineBar({ onRetry }) {
+export default function OfflineBar({ message, onRetry }) {
   const { t } = useTranslation('common');
   const styles = useStyles();
 
@@ -21,7 +21,7 @@ export default function OfflineBar({ onRetry }) {
         color="onInverse"
         style={styles.text}
       >
-        {t('offline')}
+        {message ?? t('offline')}
       </Typography>
       {onRetry && (
         <TextButton
@@ -43,5 +43,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.inverse,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -37,11 +37,15 @@ function useNextPageRequest({
   return () => setIsRequested(hasNextPage && !isFetchingNextPage && !isError);
 }
 
-/** A virtualised list with every state of a usePaginatedQuery result. `footer` follows the last page. */
+/**
+ * A virtualised list with every state of a usePaginatedQuery result. `fallback`
+ * is shown until the first page has loaded, and `footer` follows the last page.
+ */
 export default function PaginatedList({
   query,
   data = query.items,
   skeleton,
+  fallback = <QueryFallback query={query} skeleton={skeleton} />,
   nextPageSkeleton,
   empty,
   header,
@@ -73,13 +77,7 @@ export default function PaginatedList({
       keyExtractor={getItemId}
       ItemSeparatorComponent={hasGaps ? ItemGap : undefined}
       ListHeaderComponent={header || null}
-      ListEmptyComponent={
-        query.data === undefined ? (
-          <QueryFallback query={query} skeleton={skeleton} />
-        ) : (
-          empty
-        )
-      }
+      ListEmptyComponent={query.data === undefined ? fallback : empty}
       ListFooterComponent={(data.length > 0 && listEnd) || null}
       ListFooterComponentStyle={styles.footer}
       onEndReached={requestNextPage}

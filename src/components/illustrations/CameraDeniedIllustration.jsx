@@ -5,7 +5,24 @@ import IllustrationFrame from './IllustrationFrame';
 
 const { outline, white, brand } = artworkColors;
 
-export default function CameraDeniedIllustration(props) {
+const PADLOCK = (
+  <>
+    <Path d="M140 100v-7a9 9 0 0 1 18 0v7" fill={white} strokeWidth={3} />
+    <Rect x={133} y={100} width={32} height={24} rx={6} fill={outline} />
+    <Path d="M149 109v6" stroke={white} strokeWidth={3} />
+  </>
+);
+const WARNING_SIGN = (
+  <>
+    <Circle cx={149} cy={106} r={17} fill={outline} />
+    <Path d="M149 97v10M149 114v.5" stroke={white} strokeWidth={3} />
+  </>
+);
+
+export default function CameraDeniedIllustration({
+  hasWarning = false,
+  ...props
+}) {
   return (
     <IllustrationFrame {...props}>
       <Path
@@ -15,9 +32,7 @@ export default function CameraDeniedIllustration(props) {
       <Circle cx={100} cy={76} r={22} fill={brand} />
       <Circle cx={100} cy={76} r={12} fill={white} />
       <Path d="M60 56h6" />
-      <Path d="M140 100v-7a9 9 0 0 1 18 0v7" fill={white} strokeWidth={3} />
-      <Rect x={133} y={100} width={32} height={24} rx={6} fill={outline} />
-      <Path d="M149 109v6" stroke={white} strokeWidth={3} />
+      {hasWarning ? WARNING_SIGN : PADLOCK}
     </IllustrationFrame>
   );
 }

@@ -1,0 +1,3 @@
+export function fetchFirm(httpClient, firmId, { signal }) {
+  return httpClient.get(`/firms/${firmId}`, { signal });
+}

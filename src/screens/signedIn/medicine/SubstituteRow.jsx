@@ -1,0 +1,104 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import CardRow from '../../../components/CardRow';
+import Icon from '../../../components/Icon';
+import Typography from '../../../components/Typography';
+import { sizes, spacing } from '../../../styles/tokens';
+import { formatCount } from '../../../utils/formatCount';
+import { formatPack } from '../../../utils/formatPack';
+import { formatRupees } from '../../../utils/formatRupees';
+import { joinDetails } from '../../../utils/joinDetails';
+import SavingBadge from './SavingBadge';
+
+/** `originalPrice` is the unit price to compare with; without it the row shows no saving. */
+function SubstituteRow({
+  substitute,
+  originalPrice,
+  cityName,
+  hasChevron = false,
+  isFirst,
+  isLast,
+  onPress,
+}) {
+  const { t } = useTranslation('medicine');
+  const { unitPrice, stockistCount } = substitute;
+  const isStocked = stockistCount > 0;
+
+  return (
+    <CardRow
+      isFirst={isFirst}
+      isLast={isLast}
+      onPress={() => onPress(substitute)}
+    >
+      <View style={styles.details}>
+        <View style={styles.line}>
+          <View style={styles.title}>
+            <Typography variant="prose" weight="bold" style={styles.name}>
+              {substitute.name}
+            </Typography>
+            <SavingBadge
+              originalPrice={originalPrice}
+              substitutePrice={unitPrice}
+            />
+          </View>
+          <Typography variant="prose" weight="black">
+            {formatRupees(substitute.mrpPaise)}
+          </Typography>
+        </View>
+        <View style={styles.line}>
+          <Typography
+            variant="caption"
+            color="textSupporting"
+            style={styles.fill}
+          >
+            {joinDetails(substitute.company.name, formatPack(substitute.pack))}
+          </Typography>
+          {unitPrice && (
+            <Typography variant="caption" color="textSupporting">
+              {t('unitPrice', {
+                price: formatRupees(unitPrice.paise),
+                unit: t(`unit.${unitPrice.unit}`),
+              })}
+            </Typography>
+          )}
+        </View>
+        <Typography
+          variant="caption"
+          weight={isStocked ? 'bold' : 'regular'}
+          color={isStocked ? 'positive' : 'textHint'}
+        >
+          {t('stockists.count', {
+            count: stockistCount,
+            formattedCount: formatCount(stockistCount),
+            city: cityName,
+          })}
+        </Typography>
+      </View>
+      {hasChevron && (
+        <Icon
+          name="chevron-forward"
+          size={sizes.iconSmall}
+          color="textSupporting"
+        />
+      )}
+    </CardRow>
+  );
+}
+
+export default memo(SubstituteRow);
+
+const styles = StyleSheet.create({
+  details: { flex: 1, gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  name: { flexShrink: 1 },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import CardRow from '../../../components/CardRow';
+import DosageFormTile from '../../../components/DosageFormTile';
+import Typography from '../../../components/Typography';
+import { spacing } from '../../../styles/tokens';
+import { capitalizeText } from '../../../utils/capitalizeText';
+import { formatPack } from '../../../utils/formatPack';
+import { formatRupees } from '../../../utils/formatRupees';
+import { matchesSearchText } from '../../../utils/searchText';
+import HighlightedText from './HighlightedText';
+
+function ResultRow({ medicine, searchText, isFirst, isLast, onPress }) {
+  const { t } = useTranslation('medicine');
+  const strengthAndForm = capitalizeText(
+    `${medicine.strength} ${medicine.form}`.trim(),
+  );
+  const isSaltMatch =
+    !matchesSearchText(medicine.name, searchText) &&
+    matchesSearchText(medicine.composition, searchText);
+
+  return (
+    <CardRow
+      isFirst={isFirst}
+      isLast={isLast}
+      onPress={() => onPress(medicine)}
+    >
+      <DosageFormTile form={medicine.form} />
+      <View style={styles.details}>
+        <View style={styles.line}>
+          <HighlightedText
+            variant="label"
+            text={medicine.name}
+            searchText={searchText}
+            style={styles.fill}
+          />
+          <Typography variant="caption" color="textSupporting">
+            {t('mrp')}
+          </Typography>
+          <Typography variant="label" weight="black">
+            {formatRupees(medicine.mrpPaise)}
+          </Typography>
+        </View>
+        <View style={styles.line}>
+          <Typography style={styles.fill}>{strengthAndForm}</Typography>
+          <Typography
+            variant="caption"
+            color="textSupporting"
+            numberOfLines={1}
+            style={styles.pack}
+          >
+            {formatPack(medicine.pack)}
+          </Typography>
+        </View>
+        <HighlightedText
+          variant="caption"
+          text={medicine.composition}
+          searchText={isSaltMatch ? searchText : ''}
+        />
+        <Typography variant="caption" color="textSupporting" numberOfLines={1}>
+          {medicine.company.name}
+        </Typography>
+      </View>
+    </CardRow>
+  );
+}
+
+export default memo(ResultRow);
+
+const styles = StyleSheet.create({
+  details: { flex: 1, gap: spacing.xs / 2 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  fill: { flex: 1, marginRight: spacing.xs },
+  pack: { maxWidth: '40%' },
+});
