@@ -26,6 +26,7 @@ export const queryKeys = {
   firm: firmId => buildKey('firm', firmId),
   blockedFirms: () => buildKey('blockedFirms'),
   feed: (cityId, tag) => buildKey('feed', cityId, tag),
+  latestPosts: (cityId, tag) => buildKey('latestPosts', cityId, tag),
   post: postId => buildKey('post', postId),
   comments: postId => buildKey('comments', postId),
   notifications: () => buildKey('notifications'),

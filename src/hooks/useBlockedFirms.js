@@ -1,3 +1,69 @@
-export function useBlockedFirms() {}
-export function useBlockFirm() {}
-export function useUnblockFirm() {}
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { blockFirm, fetchBlockedFirms, unblockFirm } from '../api/blockedFirms';
+import { updateCachedItems } from './pageCache';
+import { removeFeedPosts } from './postCache';
+import { queryKeys } from './queryKeys';
+import { useHttpClient } from './useHttpClient';
+import { usePaginatedQuery } from './usePaginatedQuery';
+
+const BLOCK_DEPENDENT_KEYS = [
+  queryKeys.blockedFirms(),
+  queryKeys.latestPosts(),
+  queryKeys.post(),
+  queryKeys.comments(),
+  queryKeys.notifications(),
+];
+
+function applyBlockState(queryClient, firmId, isBlocked) {
+  queryClient.setQueryData(
+    queryKeys.firm(firmId),
+    firm => firm && { ...firm, isBlocked },
+  );
+  BLOCK_DEPENDENT_KEYS.forEach(queryKey =>
+    queryClient.invalidateQueries({ queryKey }),
+  );
+}
+
+export function useBlockedFirms() {
+  const httpClient = useHttpClient();
+  return usePaginatedQuery({
+    queryKey: queryKeys.blockedFirms(),
+    fetchPage: page => fetchBlockedFirms(httpClient, page),
+  });
+}
+
+/** The mutation takes the firm's ID. */
+export function useBlockFirm() {
+  const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: firmId => blockFirm(httpClient, firmId),
+    onSuccess(_response, firmId) {
+      removeFeedPosts(queryClient, post => post.authorFirm.id === firmId);
+      updateCachedItems(queryClient, queryKeys.comments(), comments =>
+        comments.filter(comment => comment.authorFirm.id !== firmId),
+      );
+      applyBlockState(queryClient, firmId, true);
+    },
+  });
+}
+
+/** The mutation takes the firm's ID. */
+export function useUnblockFirm() {
+  const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: firmId => unblockFirm(httpClient, firmId),
+    onSuccess(_response, firmId) {
+      updateCachedItems(queryClient, queryKeys.blockedFirms(), firms =>
+        firms.filter(firm => firm.id !== firmId),
+      );
+      applyBlockState(queryClient, firmId, false);
+      // The firm's posts belong between the listed ones, so each feed starts again.
+      queryClient.resetQueries({ queryKey: queryKeys.feed() });
+    },
+  });
+}

@@ -1,0 +1,55 @@
+const COMMENT_PAGE_SIZE = 100;
+
+function buildIdempotencyOptions(idempotencyKey) {
+  return { headers: { 'Idempotency-Key': idempotencyKey } };
+}
+
+export function fetchPosts(httpClient, cityId, { tag, cursor, signal } = {}) {
+  return httpClient.get(`/cities/${cityId}/posts`, {
+    params: { tag, cursor },
+    signal,
+  });
+}
+
+export function fetchPost(httpClient, postId, { signal } = {}) {
+  return httpClient.get(`/posts/${postId}`, { signal });
+}
+
+export function createPost(httpClient, cityId, { text, tag, idempotencyKey }) {
+  return httpClient.post(
+    `/cities/${cityId}/posts`,
+    { text, tag },
+    buildIdempotencyOptions(idempotencyKey),
+  );
+}
+
+export function deletePost(httpClient, postId) {
+  return httpClient.delete(`/posts/${postId}`);
+}
+
+export function reportPost(httpClient, postId, reason) {
+  return httpClient.post(`/posts/${postId}/report`, { reason });
+}
+
+export function fetchComments(httpClient, postId, { cursor, signal } = {}) {
+  return httpClient.get(`/posts/${postId}/comments`, {
+    params: { cursor, limit: COMMENT_PAGE_SIZE },
+    signal,
+  });
+}
+
+export function createComment(httpClient, postId, { text, idempotencyKey }) {
+  return httpClient.post(
+    `/posts/${postId}/comments`,
+    { text },
+    buildIdempotencyOptions(idempotencyKey),
+  );
+}
+
+export function deleteComment(httpClient, commentId) {
+  return httpClient.delete(`/comments/${commentId}`);
+}
+
+export function reportComment(httpClient, commentId, reason) {
+  return httpClient.post(`/comments/${commentId}/report`, { reason });
+}

@@ -1,0 +1,34 @@
+import { updateCachedItems, updateCachedPages } from './pageCache';
+import { queryKeys } from './queryKeys';
+
+function updateFeeds(queryClient, updatePosts) {
+  updateCachedItems(queryClient, queryKeys.feed(), updatePosts);
+  updateCachedItems(queryClient, queryKeys.latestPosts(), updatePosts);
+}
+
+export function findFeedPost(queryClient, postId) {
+  return queryClient
+    .getQueriesData({ queryKey: queryKeys.feed() })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(post => post.id === postId && !post.isRemoved);
+}
+
+export function updateFeedPost(queryClient, postId, updatePost) {
+  updateFeeds(queryClient, posts =>
+    posts.map(post => (post.id === postId ? updatePost(post) : post)),
+  );
+}
+
+export function removeFeedPosts(queryClient, shouldRemove) {
+  updateFeeds(queryClient, posts => posts.filter(post => !shouldRemove(post)));
+}
+
+/** Puts `newPost` at the top of the city's unfiltered feed. */
+export function prependFeedPost(queryClient, cityId, newPost) {
+  // A retried request returns a post that the feed may already hold.
+  removeFeedPosts(queryClient, post => post.id === newPost.id);
+  updateCachedPages(queryClient, queryKeys.feed(cityId, null), (page, index) =>
+    index === 0 ? { ...page, items: [newPost, ...page.items] } : page,
+  );
+}

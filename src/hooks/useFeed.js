@@ -1,0 +1,104 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  noop,
+  onlineManager,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+
+import { fetchPosts } from '../api/posts';
+import { countNewPosts, reconcilePost } from '../utils/feedChanges';
+import { replaceCachedPages, updateCachedItems } from './pageCache';
+import { queryKeys } from './queryKeys';
+import { useHttpClient } from './useHttpClient';
+import { usePaginatedQuery } from './usePaginatedQuery';
+
+const MANUAL_REFETCH_OPTIONS = {
+  refetchOnMount: false,
+  refetchOnReconnect: false,
+  refetchOnWindowFocus: false,
+};
+
+/** Options of the query for a feed's first page, which also updates the listed posts in place. */
+function useLatestPageOptions(cityId, tag) {
+  const httpClient = useHttpClient();
+
+  return {
+    queryKey: queryKeys.latestPosts(cityId, tag),
+    async queryFn({ client }) {
+      const page = await fetchPosts(httpClient, cityId, { tag });
+      updateCachedItems(client, queryKeys.feed(cityId, tag), posts =>
+        posts.map(post => reconcilePost(post, page)),
+      );
+      return page;
+    },
+  };
+}
+
+/**
+ * A feed is two queries. `listQuery` holds the pages on screen and never refetches.
+ * Events, polls and reconnects refetch only a separate copy of the first page,
+ * which replaces the list when the reader asks for it. Opening the feed counts as
+ * asking, unless `hasScrolledRef` is set by the time that the page arrives.
+ */
+export function useFeed({ cityId, tag, hasScrolledRef }) {
+  const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+  const latestPageOptions = useLatestPageOptions(cityId, tag);
+  const fetchLatestPage = () => queryClient.query(latestPageOptions);
+
+  const { data: latestPage } = useQuery({
+    ...latestPageOptions,
+    enabled: useIsFocused(),
+  });
+  const listQuery = usePaginatedQuery({
+    queryKey: queryKeys.feed(cityId, tag),
+    fetchPage: ({ cursor, signal }) =>
+      cursor
+        ? fetchPosts(httpClient, cityId, { tag, cursor, signal })
+        : fetchLatestPage(),
+    ...MANUAL_REFETCH_OPTIONS,
+  });
+  const newPostCount =
+    listQuery.data && latestPage
+      ? countNewPosts(listQuery.items, latestPage)
+      : 0;
+  const isListEmpty = listQuery.items.length === 0;
+
+  const showPage = useCallback(
+    page => replaceCachedPages(queryClient, queryKeys.feed(cityId, tag), page),
+    [queryClient, cityId, tag],
+  );
+
+  const refreshCachedList = useEffectEvent(async () => {
+    if (listQuery.data && onlineManager.isOnline()) {
+      const page = await fetchLatestPage();
+      if (!hasScrolledRef.current) {
+        showPage(page);
+      }
+    }
+  });
+
+  useEffect(() => {
+    // After a failure the cached list stays, and the next poll or event tries again.
+    refreshCachedList().catch(noop);
+  }, [cityId, tag]);
+
+  // An empty list has no reading position to preserve.
+  useEffect(() => {
+    if (isListEmpty && newPostCount > 0) {
+      showPage(latestPage);
+    }
+  }, [isListEmpty, newPostCount, latestPage, showPage]);
+
+  return {
+    listQuery,
+    newPostCount,
+    hasMoreNewPosts:
+      newPostCount === latestPage?.items.length &&
+      Boolean(latestPage.nextCursor),
+    showNewPosts: () => showPage(latestPage),
+    refreshList: () => fetchLatestPage().then(showPage),
+  };
+}

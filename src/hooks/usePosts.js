@@ -1,0 +1,84 @@
+import {
+  noop,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { createPost, deletePost, fetchPost, reportPost } from '../api/posts';
+import {
+  findFeedPost,
+  prependFeedPost,
+  removeFeedPosts,
+  updateFeedPost,
+} from './postCache';
+import { queryKeys } from './queryKeys';
+import { useHttpClient } from './useHttpClient';
+
+/** The query's data is null for a deleted or hidden post. Each result also updates the feeds. */
+function buildPostOptions(httpClient, postId) {
+  return {
+    queryKey: queryKeys.post(postId),
+    async queryFn({ client, signal }) {
+      try {
+        const post = await fetchPost(httpClient, postId, { signal });
+        updateFeedPost(client, postId, () => post);
+        return post;
+      } catch (error) {
+        if (!error.isRefusal || error.status !== 404) {
+          throw error;
+        }
+        removeFeedPosts(client, post => post.id === postId);
+        return null;
+      }
+    },
+  };
+}
+
+export function usePost(postId) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...buildPostOptions(useHttpClient(), postId),
+    initialData: () => findFeedPost(queryClient, postId),
+  });
+}
+
+export function usePublishPost(cityId) {
+  const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: draft => createPost(httpClient, cityId, draft),
+    onSuccess(post) {
+      prependFeedPost(queryClient, cityId, post);
+    },
+  });
+}
+
+/** The mutation takes the post. */
+export function useDeletePost() {
+  const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: ({ id }) => deletePost(httpClient, id),
+    onSuccess(_response, { id }) {
+      removeFeedPosts(queryClient, post => post.id === id);
+      queryClient.invalidateQueries({ queryKey: queryKeys.notifications() });
+    },
+  });
+}
+
+/** The mutation takes `{id, reason}`. */
+export function useReportPost() {
+  const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: ({ id, reason }) => reportPost(httpClient, id, reason),
+    onSuccess(_response, { id }) {
+      // This report may be the one that hid the post.
+      queryClient.query(buildPostOptions(httpClient, id)).catch(noop);
+    },
+  });
+}

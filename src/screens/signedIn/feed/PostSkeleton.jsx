@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../../components/Card';
+import Skeleton from '../../../components/Skeleton';
+import { radius, sizes, spacing } from '../../../styles/tokens';
+
+export default function PostSkeleton({ cardCount = 1 }) {
+  const { t } = useTranslation('common');
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={styles.stack}
+    >
+      {Array.from({ length: cardCount }, (_, index) => (
+        <Card key={index} style={styles.stack}>
+          <View style={styles.header}>
+            <Skeleton
+              width={sizes.tile}
+              height={sizes.tile}
+              borderRadius={radius.full}
+            />
+            <View style={styles.byline}>
+              <Skeleton width="58%" />
+              <Skeleton width="36%" />
+            </View>
+          </View>
+          <Skeleton />
+          <Skeleton width="72%" />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  byline: { flex: 1, gap: spacing.sm },
+});
