@@ -2,7 +2,12 @@ import { createObservableValue } from '../../src/utils/createObservableValue';
 
 export function createFakeNetwork(isOnline = true) {
   const { getValue, setValue, subscribe } = createObservableValue(isOnline);
-  return { getIsOnline: getValue, setIsOnline: setValue, subscribe };
+  return {
+    getIsOnline: getValue,
+    setIsOnline: setValue,
+    subscribe,
+    refreshStatus: async () => {},
+  };
 }
 
 export function createFakeAppState() {

@@ -10,5 +10,9 @@ export function createNetwork() {
   NetInfo.addEventListener(state =>
     isOnline.setValue(state.isConnected !== false),
   );
-  return { getIsOnline: isOnline.getValue, subscribe: isOnline.subscribe };
+  return {
+    getIsOnline: isOnline.getValue,
+    subscribe: isOnline.subscribe,
+    refreshStatus: NetInfo.refresh,
+  };
 }
