@@ -1,0 +1,138 @@
+"""Prices what is left over after a query has been aligned with an entry."""
+
+from collections.abc import Iterator
+from decimal import Decimal
+from enum import IntEnum
+from itertools import takewhile
+
+from rapidfuzz.distance import OSA
+
+from dawakosh.catalogue.dosage_forms import DESCRIPTIVE_WORDS, FORM_BY_SPELLING, are_forms_related
+from dawakosh.catalogue.name_parser import (
+    ParsedName,
+    Quantity,
+    Token,
+    TokenKind,
+    parse_medicine_name,
+)
+from dawakosh.search import weights
+from dawakosh.search.alignment import Alignment
+from dawakosh.search.entries import Entry
+from dawakosh.search.models import SALT_KINDS
+from dawakosh.search.query import Query
+
+_MILLIGRAMS_BY_UNIT = {"g": Decimal(1000), "mg": Decimal(1), "mcg": Decimal("0.001")}
+
+
+class Severity(IntEnum):
+    PREFERENCE = 0
+    """Only orders the matches."""
+    DIFFERENCE = 1
+    """Makes the match approximate."""
+    ERROR = 2
+    """Makes the match approximate and counts towards the relevance cut-off."""
+
+
+Penalty = tuple[float, Severity]
+_NO_PENALTY: Penalty = (0.0, Severity.PREFERENCE)
+
+
+def list_token_penalties(
+    query: Query, entry: Entry, name: ParsedName, alignment: Alignment
+) -> Iterator[Penalty]:
+    yield alignment.misread_character_count * weights.MISREAD_CHARACTER, Severity.ERROR
+    yield alignment.moved_boundary_count * weights.MOVED_WORD_BOUNDARY, Severity.PREFERENCE
+    yield _compute_unstated_cost(query, entry, name, alignment), Severity.PREFERENCE
+    if alignment.unfinished_token:
+        yield _get_unfinished_cost(query, alignment.unfinished_token), Severity.PREFERENCE
+    for end_offset, token in alignment.unmatched_tokens.items():
+        is_remark = end_offset > query.name_end_offset
+        match token.kind:
+            case TokenKind.WORD:
+                yield _get_word_penalty(token.text, alignment, is_remark)
+            case TokenKind.NUMBER:
+                yield _get_number_penalty(Decimal(token.text), query, entry, name)
+            case TokenKind.UNIT if _has_conflicting_unit(query, entry, name):
+                yield weights.DIFFERENT_UNIT, Severity.DIFFERENCE
+            case TokenKind.FORM:
+                yield _get_form_penalty(query.name.form or FORM_BY_SPELLING[token.text], entry.form)
+            case TokenKind.QUALIFIER:
+                severity = Severity.DIFFERENCE if name.form_qualifiers else Severity.PREFERENCE
+                yield weights.UNMATCHED_QUALIFIER, severity
+            case TokenKind.PACK if not is_remark:  # "2S" may be a misread 25.
+                yield weights.UNMATCHED_PACK, Severity.PREFERENCE
+
+
+def _compute_unstated_cost(
+    query: Query, entry: Entry, name: ParsedName, alignment: Alignment
+) -> float:
+    """Prefer the entry that adds least to the query: "Montair LC" to "Montair LC Kid"."""
+    cost = 0.0
+    leading_tokens = list(takewhile(lambda token: token.kind is not TokenKind.FORM, name.tokens))
+    first_number = next((token for token in name.tokens if token.kind is TokenKind.NUMBER), None)
+    for token in alignment.unstated_tokens:
+        if token.kind is TokenKind.WORD:
+            is_variant = token in leading_tokens and token.text not in DESCRIPTIVE_WORDS
+            cost += weights.UNSTATED_VARIANT if is_variant else weights.UNSTATED_DETAIL
+        elif token is first_number and entry.kind not in SALT_KINDS:
+            cost += weights.UNSTATED_STRENGTH
+        elif token.kind in (TokenKind.QUALIFIER, TokenKind.PACK) and query.name.form:
+            cost += weights.UNSTATED_DETAIL
+    return cost
+
+
+def _get_unfinished_cost(query: Query, token: Token) -> float:
+    if token.kind is TokenKind.FORM and query.name.form:
+        return 0.0  # "tab" is an abbreviation.
+    return weights.UNFINISHED_NUMBER if token.kind is TokenKind.NUMBER else weights.UNFINISHED_WORD
+
+
+def _get_word_penalty(word: str, alignment: Alignment, is_remark: bool) -> Penalty:
+    if word in DESCRIPTIVE_WORDS:
+        return weights.UNMATCHED_QUALIFIER, Severity.PREFERENCE
+    if is_remark:
+        return weights.UNMATCHED_REMARK, Severity.DIFFERENCE
+    is_misspelt = any(
+        min(len(word), len(token.text)) > 1 and OSA.distance(word, token.text) == 1
+        for token in alignment.unstated_tokens
+        if token.kind is not TokenKind.UNIT
+    )
+    return weights.MISSPELT_WORD if is_misspelt else weights.UNMATCHED_WORD, Severity.ERROR
+
+
+def _get_number_penalty(value: Decimal, query: Query, entry: Entry, name: ParsedName) -> Penalty:
+    """Accept a number that the name omits but the medicine has, or has in another unit."""
+    stated_amounts = {
+        _convert_to_milligrams(strength)
+        for strength in query.name.strengths
+        if strength.value == value
+    }
+    for strength in _list_strengths(entry, name):
+        if strength.value == value or _convert_to_milligrams(strength) in stated_amounts:
+            return weights.STRENGTH_OUTSIDE_NAME, Severity.PREFERENCE
+    return weights.UNMATCHED_NUMBER, Severity.DIFFERENCE
+
+
+def _has_conflicting_unit(query: Query, entry: Entry, name: ParsedName) -> bool:
+    strengths = _list_strengths(entry, name)
+    return any(
+        stated.unit and actual.unit and stated.value == actual.value and stated not in strengths
+        for stated in query.name.strengths
+        for actual in strengths
+    )
+
+
+def _list_strengths(entry: Entry, name: ParsedName) -> tuple[Quantity, ...]:
+    return name.strengths + parse_medicine_name(entry.strength).strengths
+
+
+def _convert_to_milligrams(strength: Quantity) -> Decimal:
+    """Return the value unchanged when its unit is absent or not a mass."""
+    return strength.value * _MILLIGRAMS_BY_UNIT.get(strength.unit, 1)
+
+
+def _get_form_penalty(stated_form: str, actual_form: str) -> Penalty:
+    if stated_form == actual_form:
+        return _NO_PENALTY
+    is_related = are_forms_related(stated_form, actual_form)
+    return weights.RELATED_FORM if is_related else weights.DIFFERENT_FORM, Severity.DIFFERENCE
