@@ -8,7 +8,8 @@ const UNCOMPILED_PACKAGES = [
   'react-native',
   'react-redux',
 ];
-const UNIT_TEST_DIRECTORIES = '__tests__/(components|services|styles|utils)/';
+const UNIT_TEST_DIRECTORIES =
+  '__tests__/(components|services|store|styles|utils)/';
 
 const sharedConfig = {
   preset: '@react-native/jest-preset',

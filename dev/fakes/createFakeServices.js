@@ -23,7 +23,7 @@ export function createFakeServices({
     httpClient: createHttpClient({ apiUrl, tokenStorage }),
     network: createFakeNetwork(),
     appState: createFakeAppState(),
-    WebSocket: global.WebSocket,
+    WebSocket: globalThis.WebSocket,
     dialer: createFakeDialer(),
     clipboard: createFakeClipboard(),
     links: createFakeLinks(),

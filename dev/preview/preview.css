@@ -36,3 +36,8 @@ body {
   display: flex;
   height: 100%;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useIsRestoring } from '@tanstack/react-query';
 
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import AccountLoadingScreen from '../screens/signedIn/AccountLoadingScreen';
@@ -14,6 +15,7 @@ import DeleteAccountScreen from '../screens/signedIn/profile/DeleteAccountScreen
 import EditProfileScreen from '../screens/signedIn/profile/EditProfileScreen';
 import StockImportScreen from '../screens/signedIn/stock/StockImportScreen';
 import StockListScreen from '../screens/signedIn/stock/StockListScreen';
+import SplashScreen from '../screens/SplashScreen';
 import HomeTabs from './HomeTabs';
 import { useStackOptions } from './useStackOptions';
 
@@ -50,7 +52,12 @@ function selectScreens(user) {
 export default function SignedInStack() {
   const { data: user } = useCurrentUser({ refetchOnMount: true });
   const stackOptions = useStackOptions();
+  const isRestoringCache = useIsRestoring();
 
+  // Outside the stack, so that a launch from the cache shows Home without a transition.
+  if (isRestoringCache) {
+    return <SplashScreen />;
+  }
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       {Object.entries(selectScreens(user)).map(([name, component]) => (

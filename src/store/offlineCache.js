@@ -5,6 +5,7 @@ const KEY_PREFIX = 'query:';
 // pages of the longest posts stay under 1 MB; Android cannot read 2 MB back.
 const RETENTION_BY_RESOURCE = {
   currentUser: { queryCount: 1 },
+  cities: { queryCount: 5, pageCount: 1 },
   medicineSearch: { queryCount: 20 },
   medicine: { queryCount: 50 },
   medicineStockists: { queryCount: 100, pageCount: 2 },

@@ -8,14 +8,14 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSignOut } from '../../hooks/useSignOut';
 import SplashScreen from '../SplashScreen';
 
-/** Shown until the account has been read from the offline cache or the server. */
+/** Shown while the account is neither in the offline cache nor fetched. */
 export default function AccountLoadingScreen() {
   const { t } = useTranslation('navigation');
   const userQuery = useCurrentUser();
   const signOut = useSignOut();
 
   if (!userQuery.isError && !userQuery.isPaused) {
-    return <SplashScreen isLoading={userQuery.isFetching} />;
+    return <SplashScreen isLoading />;
   }
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import FooterBar from '../../components/FooterBar';
 import Logo from '../../components/Logo';
@@ -9,6 +9,8 @@ import { sizes, spacing } from '../../styles/tokens';
 import { formatPhone } from '../../utils/formatPhone';
 
 const LOGO_SIZE = 48;
+// In a shorter window the logo would push the code boxes under the keyboard.
+const MIN_HEIGHT_FOR_LOGO = 720;
 
 /** The frame that code entry and the locked state share. */
 export default function CodeScreenLayout({
@@ -20,6 +22,8 @@ export default function CodeScreenLayout({
   onBack,
   children,
 }) {
+  const { height } = useWindowDimensions();
+
   return (
     <Screen
       background="card"
@@ -32,9 +36,11 @@ export default function CodeScreenLayout({
       isScrollable
       contentStyle={styles.content}
     >
-      <View style={styles.logo}>
-        <Logo size={LOGO_SIZE} />
-      </View>
+      {height >= MIN_HEIGHT_FOR_LOGO && (
+        <View style={styles.logo}>
+          <Logo size={LOGO_SIZE} />
+        </View>
+      )}
       <Typography role="heading" variant="display" align="center">
         {title}
       </Typography>

@@ -17,7 +17,7 @@ import PhoneForm from './PhoneForm';
 import WelcomePanel from './WelcomePanel';
 
 export default function PhoneSignInScreen({ navigation }) {
-  const { t } = useTranslation('signIn', { keyPrefix: 'welcome' });
+  const { t } = useTranslation('signIn');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -48,11 +48,11 @@ export default function PhoneSignInScreen({ navigation }) {
         <View style={styles.brand}>
           <Logo />
           <Typography variant="title" weight="black">
-            {t('appName')}
+            {t('common:appName')}
           </Typography>
         </View>
         <Typography role="heading" variant="display" align="center">
-          {t('title')}
+          {t('welcome.title')}
         </Typography>
         {!isKeyboardVisible && (
           <Typography
@@ -61,7 +61,7 @@ export default function PhoneSignInScreen({ navigation }) {
             align="center"
             style={styles.subtitle}
           >
-            {t('subtitle')}
+            {t('welcome.subtitle')}
           </Typography>
         )}
         <PhoneForm isSubmitting={codeRequest.isPending} onSubmit={sendCode} />
@@ -71,13 +71,17 @@ export default function PhoneSignInScreen({ navigation }) {
           align="center"
           style={styles.disclaimer}
         >
-          {t('disclaimer')}
+          {t('welcome.disclaimer')}
         </Typography>
         <View style={styles.links}>
-          <TextButton role="link" label={t('terms')} onPress={openTerms} />
           <TextButton
             role="link"
-            label={t('privacy')}
+            label={t('welcome.terms')}
+            onPress={openTerms}
+          />
+          <TextButton
+            role="link"
+            label={t('welcome.privacy')}
             onPress={openPrivacyPolicy}
           />
         </View>
