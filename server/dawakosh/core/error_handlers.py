@@ -1,6 +1,7 @@
 """Central translation of exceptions into the common error body."""
 
 import logging
+from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -19,6 +20,7 @@ from dawakosh.core.errors import (
     InvalidInputError,
     ServiceUnavailableError,
 )
+from dawakosh.core.request_guards import build_body_limit_response
 
 logger = logging.getLogger(__name__)
 
@@ -39,7 +41,7 @@ async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
 
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
-    fields = {_get_field_path(details): _get_field_message(details) for details in error.errors()}
+    fields = {_get_field_path(details): get_field_message(details) for details in error.errors()}
     first_field, first_message = next(iter(fields.items()))
     refusal = InvalidInputError(first_message, field=first_field)
     refusal.fields = fields
@@ -47,6 +49,8 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 
 
 async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+    if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        return build_body_limit_response(request.scope)
     body = {"code": f"http_{error.status_code}", "message": error.detail}
     return JSONResponse(body, error.status_code, error.headers)
 
@@ -71,7 +75,7 @@ async def handle_database_outage(request: Request, error: Exception) -> JSONResp
 async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
     """Starlette raises `error` again after this response, so the ASGI server logs it."""
     body = {"code": "internal_error", "message": "Something went wrong. Please try again."}
-    return JSONResponse(body, 500)
+    return JSONResponse(body, HTTPStatus.INTERNAL_SERVER_ERROR)
 
 
 def _get_field_path(details: ErrorDetails) -> str:
@@ -81,7 +85,7 @@ def _get_field_path(details: ErrorDetails) -> str:
     return ".".join(map(str, path))
 
 
-def _get_field_message(details: ErrorDetails) -> str:
+def get_field_message(details: ErrorDetails) -> str:
     match details["type"]:
         case "value_error":
             return str(details["ctx"]["error"])

@@ -4,14 +4,15 @@ from http import HTTPStatus
 
 from starlette.datastructures import Headers
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from dawakosh.core.error_responses import build_error_response
 from dawakosh.core.errors import InvalidInputError, PayloadTooLargeError
 from dawakosh.core.schemas import NUL_CHARACTER_MESSAGE
+from dawakosh.core.spreadsheets import MEGABYTE
 
 KILOBYTE = 1024
-MEGABYTE = 1024 * KILOBYTE
 DEFAULT_MAX_BODY_BYTES = 64 * KILOBYTE
 # An upload route adds this to its file limit, for the multipart boundaries and part headers.
 MULTIPART_OVERHEAD_BYTES = 16 * KILOBYTE
@@ -44,13 +45,17 @@ class BodyLimitErrorMiddleware:
             nonlocal is_replaced
             if _is_body_limit_response(message):
                 is_replaced = True
-                limit = _format_size(scope[MAX_BODY_SIZE_SCOPE_KEY])
-                error = PayloadTooLargeError(f"This is too large to send. The limit is {limit}.")
-                await build_error_response(error)(scope, receive, send)
+                await build_body_limit_response(scope)(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 
         await self.app(scope, receive, send_or_replace)
+
+
+def build_body_limit_response(scope: Scope) -> JSONResponse:
+    limit = _format_size(scope[MAX_BODY_SIZE_SCOPE_KEY])
+    error = PayloadTooLargeError(f"This is too large to send. The limit is {limit}.")
+    return build_error_response(error)
 
 
 def _is_body_limit_response(message: Message) -> bool:
