@@ -1,13 +1,14 @@
+import { markAllNotificationsRead } from '../../src/api/notifications';
 import { createComment, createPost, reportPost } from '../../src/api/posts';
 import { createMember } from './factories';
 import { runSql } from './runSql';
 
-export const REPORT_THRESHOLD = 3;
-
-/** Two verified firms in a city of their own. `readerFields` go to `createMember`. */
+/** Two firms in a city of their own, verified by default, without unread notifications. */
 export async function createFeedMembers(readerFields) {
   const reader = await createMember(readerFields);
   const author = await createMember({ city: reader.city, type: 'wholesaler' });
+  await markAllNotificationsRead(reader.httpClient);
+  await markAllNotificationsRead(author.httpClient);
   return { reader, author };
 }
 

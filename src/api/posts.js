@@ -4,6 +4,16 @@ function buildIdempotencyOptions(idempotencyKey) {
   return { headers: { 'Idempotency-Key': idempotencyKey } };
 }
 
+/** Resolves to null when the API answers that the row is deleted or hidden. */
+function convertNotFoundToNull(request) {
+  return request.catch(error => {
+    if (error.isRefusal && error.status === 404) {
+      return null;
+    }
+    throw error;
+  });
+}
+
 export function fetchPosts(httpClient, cityId, { tag, cursor, signal } = {}) {
   return httpClient.get(`/cities/${cityId}/posts`, {
     params: { tag, cursor },
@@ -12,7 +22,7 @@ export function fetchPosts(httpClient, cityId, { tag, cursor, signal } = {}) {
 }
 
 export function fetchPost(httpClient, postId, { signal } = {}) {
-  return httpClient.get(`/posts/${postId}`, { signal });
+  return convertNotFoundToNull(httpClient.get(`/posts/${postId}`, { signal }));
 }
 
 export function createPost(httpClient, cityId, { text, tag, idempotencyKey }) {
@@ -24,7 +34,7 @@ export function createPost(httpClient, cityId, { text, tag, idempotencyKey }) {
 }
 
 export function deletePost(httpClient, postId) {
-  return httpClient.delete(`/posts/${postId}`);
+  return convertNotFoundToNull(httpClient.delete(`/posts/${postId}`));
 }
 
 export function reportPost(httpClient, postId, reason) {
@@ -47,7 +57,7 @@ export function createComment(httpClient, postId, { text, idempotencyKey }) {
 }
 
 export function deleteComment(httpClient, commentId) {
-  return httpClient.delete(`/comments/${commentId}`);
+  return convertNotFoundToNull(httpClient.delete(`/comments/${commentId}`));
 }
 
 export function reportComment(httpClient, commentId, reason) {

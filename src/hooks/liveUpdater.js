@@ -68,8 +68,9 @@ export function createLiveUpdater(queryClient) {
     return getUser().notificationPrefs.feed && !hasUnreadNotice;
   }
 
-  function handleNotificationCreated({ notificationType }) {
-    if (notificationType !== 'feed') {
+  // Only the event of a feed notice has `cityId`.
+  function handleNotificationCreated({ cityId }) {
+    if (!cityId) {
       refetchQuery(queryKeys.notifications());
     } else if (canReceiveFeedNotice()) {
       scheduleRefetch(queryKeys.notifications(), FEED_NOTICE_JITTER_MS);

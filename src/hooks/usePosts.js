@@ -20,17 +20,13 @@ function buildPostOptions(httpClient, postId) {
   return {
     queryKey: queryKeys.post(postId),
     async queryFn({ client, signal }) {
-      try {
-        const post = await fetchPost(httpClient, postId, { signal });
+      const post = await fetchPost(httpClient, postId, { signal });
+      if (post) {
         updateFeedPost(client, postId, () => post);
-        return post;
-      } catch (error) {
-        if (!error.isRefusal || error.status !== 404) {
-          throw error;
-        }
-        removeFeedPosts(client, post => post.id === postId);
-        return null;
+      } else {
+        removeFeedPosts(client, ({ id }) => id === postId);
       }
+      return post;
     },
   };
 }
