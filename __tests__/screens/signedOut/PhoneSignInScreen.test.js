@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { generatePhone, lockPhone } from '../../../dev/testing/factories';
+import { APP_API_URL } from '../../support/interceptRequests';
+import { renderApp } from '../../support/renderApp';
+import { submitPhone } from '../../support/signInSteps';
+
+const CODE_REQUEST = 'POST /auth/otp/request';
+
+it.each(['+91 90000 00001', '090000-00001'])(
+  'shows a pasted %s as ten digits',
+  async text => {
+    const { user } = await renderApp();
+    const phoneInput = await screen.findByLabelText('Mobile number');
+
+    await user.paste(phoneInput, text);
+
+    expect(phoneInput).toHaveDisplayValue('90000 00001');
+  },
+);
+
+it('requests a code for a typed number', async () => {
+  const phone = generatePhone();
+  const { user, getRequests } = await renderApp();
+
+  await user.type(
+    await screen.findByLabelText('Mobile number'),
+    phone.replace('+91', ''),
+    { submitEditing: true },
+  );
+
+  expect(await screen.findByText('Enter the code')).toBeOnTheScreen();
+  expect(getRequests(CODE_REQUEST)).toMatchObject([{ body: { phone } }]);
+});
+
+it.each([
+  ['', 'Enter your mobile number'],
+  ['90000000011', 'Enter 10 digits, starting with 6, 7, 8 or 9'],
+])(
+  'shows a field error for %j and sends nothing',
+  async (text, expectedError) => {
+    const { user, getRequests } = await renderApp();
+
+    await submitPhone(user, text);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedError);
+    expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(text);
+    expect(getRequests()).toEqual([]);
+  },
+);
+
+it('offers a retry when the server is unreachable', async () => {
+  const { user, failRequests } = await renderApp();
+  const restoreRequests = failRequests(CODE_REQUEST);
+  await submitPhone(user, generatePhone());
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+  restoreRequests();
+  await user.press(retryButton);
+
+  expect(await screen.findByText('Enter the code')).toBeOnTheScreen();
+});
+
+it("shows the server's message when it refuses", async () => {
+  const body = { code: 'rate_limited', message: 'Too many codes today.' };
+  const { user, stubResponses } = await renderApp();
+  stubResponses(CODE_REQUEST, { status: 429, body });
+
+  await submitPhone(user, generatePhone());
+
+  expect(await screen.findByText(body.message)).toBeOnTheScreen();
+});
+
+it('shows the lock of a number that is already locked', async () => {
+  const phone = generatePhone();
+  await lockPhone(phone);
+  const { user } = await renderApp();
+
+  await submitPhone(user, phone);
+
+  expect(await screen.findByText('Too many attempts')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Resend code' })).toBeDisabled();
+});
+
+it.each([
+  ['Terms of use', '/terms'],
+  ['Privacy policy', '/privacy'],
+])('opens %s in the browser', async (name, path) => {
+  const { user, services } = await renderApp();
+
+  await user.press(await screen.findByRole('link', { name }));
+
+  expect(services.links.openedUrls).toEqual([APP_API_URL + path]);
+});
