@@ -52,6 +52,16 @@ async def send_report(client, reporter, target, **body):
     return await client.post(path, json=body, headers=reporter.headers)
 
 
+async def send_verification(client, operator, account, reject_reason=None):
+    body = {
+        "verification": "rejected" if reject_reason else "verified",
+        "rejectReason": reject_reason,
+        "updatedAt": account.firm.updated_at.isoformat(),
+    }
+    path = f"/operator/firms/{account.firm.id}/verification"
+    (await client.put(path, json=body, headers=operator.headers)).raise_for_status()
+
+
 async def block_firm(client, account, blocked_account):
     path = f"/me/blocked-firms/{blocked_account.firm.id}"
     (await client.put(path, headers=account.headers)).raise_for_status()
