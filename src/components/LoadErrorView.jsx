@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useConnectionRetry } from '../hooks/useConnectionRetry';
 import ActionButton from './ActionButton';
 import EmptyListView from './EmptyListView';
 import ConnectionIllustration from './illustrations/ConnectionIllustration';
 
 export default function LoadErrorView({ error, isOffline = false, onRetry }) {
   const { t } = useTranslation('common');
+  const retryConnection = useConnectionRetry(onRetry);
   const errorMessage = error?.isRefusal
     ? error.message
     : t('loadError.message');
@@ -19,7 +21,7 @@ export default function LoadErrorView({ error, isOffline = false, onRetry }) {
       <ActionButton
         label={t('loadError.action')}
         icon="refresh"
-        onPress={() => onRetry()}
+        onPress={retryConnection}
       />
     </EmptyListView>
   );

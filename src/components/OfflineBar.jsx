@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useConnectionRetry } from '../hooks/useConnectionRetry';
 import { createThemedStyles } from '../styles/theme';
 import { sizes, spacing } from '../styles/tokens';
 import Icon from './Icon';
@@ -9,6 +10,7 @@ import Typography from './Typography';
 
 export default function OfflineBar({ message, onRetry }) {
   const { t } = useTranslation('common');
+  const retryConnection = useConnectionRetry(onRetry);
   const styles = useStyles();
 
   return (
@@ -27,7 +29,7 @@ export default function OfflineBar({ message, onRetry }) {
         <TextButton
           label={t('retry')}
           color="inverseAction"
-          onPress={() => onRetry()}
+          onPress={retryConnection}
         />
       )}
     </View>

@@ -1,0 +1,43 @@
+import {
+  addStock,
+  createMedicine,
+  createMember,
+  VALID_CODE,
+} from '../../dev/testing/factories';
+import {
+  getButton,
+  getMedicineRow,
+  openMedicine,
+  waitForHeading,
+} from '../support/directorySteps';
+import { expect, test } from '../support/fixtures';
+
+test('a chemist signs in, finds a substitute and calls its stockist', async ({
+  app,
+  page,
+}) => {
+  const medicine = await createMedicine();
+  const substitute = await createMedicine({
+    composition: medicine.composition,
+  });
+  const chemist = await createMember();
+  const stockist = await createMember({
+    city: chemist.city,
+    type: 'wholesaler',
+  });
+  await addStock(stockist, [substitute]);
+
+  await app.open({ hasTelephony: true });
+  await page.getByLabel('Mobile number').fill(chemist.phone);
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('6-digit code').fill(VALID_CODE);
+  await openMedicine(page, medicine.name);
+  await getMedicineRow(page, substitute.name).click();
+  await waitForHeading(page, substitute.name);
+  await getButton(page, 'Stockists').click();
+  await getButton(page, `Call ${stockist.firm.name}`).click();
+
+  await expect
+    .poll(() => page.evaluate(() => window.fakeServices.dialer.dialledNumbers))
+    .toEqual([stockist.firm.phone]);
+});
