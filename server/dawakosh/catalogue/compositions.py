@@ -62,6 +62,7 @@ NAME_STRENGTH_SEQUENCE = re.compile(
 )
 NAME_DOSE = re.compile(rf"({NUMBER_PATTERN})\s*(mcg|mg)\b")
 NUMBER = re.compile(NUMBER_PATTERN)
+DIGIT_RUN = re.compile(r"\d+")
 
 
 @dataclass(frozen=True, slots=True)
@@ -111,9 +112,13 @@ def derive_composition_key(medicine_name: str, composition: Composition) -> str 
     """Return None when the composition may be incomplete: such a medicine has no substitutes."""
     if composition.key is None or len(composition.key.encode()) > MAX_KEY_BYTES:
         return None
-    if count_name_strengths(medicine_name) > len(composition.salt_names):
-        return None
-    return composition.key
+    salt_count = len(composition.salt_names)
+    # Counting digit runs is much cheaper, and settles most names.
+    has_unlisted_salt = (
+        len(DIGIT_RUN.findall(medicine_name)) > salt_count
+        and count_name_strengths(medicine_name) > salt_count
+    )
+    return None if has_unlisted_salt else composition.key
 
 
 def count_name_strengths(medicine_name: str) -> int:

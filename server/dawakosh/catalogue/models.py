@@ -70,7 +70,7 @@ class Medicine(Base):
     schedule: Mapped[Schedule | None]
     active: Mapped[bool]
     # Breaks search ties; the lower rank comes first.
-    rank: Mapped[int] = mapped_column(index=True)
+    rank: Mapped[int]
 
     company: Mapped[Company] = relationship(lazy="raise", innerjoin=True)
 

@@ -2,6 +2,7 @@
 
 import re
 from decimal import ROUND_HALF_UP, Decimal
+from functools import lru_cache
 
 from dawakosh.catalogue.models import MAX_MRP_PAISE, MAX_RANK, Schedule
 
@@ -57,6 +58,7 @@ def parse_required_text(field: str, cell: str, max_length: int) -> str:
     return text
 
 
+@lru_cache(maxsize=16_384)
 def parse_mrp_paise(cell: str) -> int:
     if is_missing(cell):
         raise InvalidRowError("mrp is empty.")

@@ -3,13 +3,14 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import islice
 
-from dawakosh.catalogue_maintenance.cells import is_missing
 from dawakosh.core.spreadsheets import SpreadsheetError, SpreadsheetRow
 
 MAX_HEADER_SEARCH_ROW_COUNT = 30
 REQUIRED_FIELDS = ("name", "company", "pack", "mrp", "composition")
+OPTIONAL_FIELDS = ("form", "strength", "schedule", "active", "discontinued", "rank")
 
 # Folded headers, most specific first: with both "MRP" and "Price", the second is a trade price.
 HEADERS_BY_FIELD = {
@@ -49,19 +50,11 @@ class CatalogueColumns:
         present_fields = {*self.index_by_field, *(["composition"] if self.salt_indexes else [])}
         return [field for field in REQUIRED_FIELDS if field not in present_fields]
 
-    def get_cells_by_field(self, row: SpreadsheetRow) -> dict[str, str]:
-        """Return a cell for every field. It is empty when the file has no such column."""
-        cells = dict.fromkeys(HEADERS_BY_FIELD, "")
-        for field, index in self.index_by_field.items():
-            cells[field] = row.get_cell(index)
-        if self.salt_indexes:
-            salts = (row.get_cell(index) for index in self.salt_indexes)
-            cells["composition"] = " + ".join(salt for salt in salts if not is_missing(salt))
-        return cells
-
-    def fills_last_salt_column(self, row: SpreadsheetRow) -> bool:
-        """Return whether the medicine may have more salts than the file has columns."""
-        return bool(self.salt_indexes) and not is_missing(row.get_cell(self.salt_indexes[-1]))
+    @cached_property
+    def field_indexes(self) -> list[int]:
+        """The index of each required, then each optional field. An absent one is past the end."""
+        fields = REQUIRED_FIELDS + OPTIONAL_FIELDS
+        return [self.index_by_field.get(field, len(self.header_cells)) for field in fields]
 
 
 def find_columns(rows: Iterator[SpreadsheetRow]) -> CatalogueColumns:

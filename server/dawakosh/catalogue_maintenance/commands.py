@@ -55,7 +55,7 @@ class ImportProgressDisplay(Progress):
 
     def __init__(self) -> None:
         columns = ("{task.description}", BarColumn(), TaskProgressColumn(), TimeElapsedColumn())
-        super().__init__(*columns, console=Console(stderr=True))
+        super().__init__(*columns, console=Console(stderr=True), refresh_per_second=2)
 
     def show_step(self, progress: ImportProgress) -> None:
         if not self.tasks or self.tasks[-1].description != progress.step:

@@ -1,10 +1,10 @@
 """The catalogue import that the command, the endpoint and the development seed share."""
 
 import asyncio
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
 from datetime import datetime
 from typing import NamedTuple
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,8 +14,7 @@ from dawakosh.catalogue_maintenance.schemas import CatalogueImportOutput
 from dawakosh.catalogue_maintenance.service import lock_catalogue
 from dawakosh.search.index import index_medicines
 
-# Copying one batch occupies the event loop for about 10 ms.
-BATCH_SIZE = 2000
+BATCH_SIZE = 20_000
 
 
 class ImportProgress(NamedTuple):
@@ -25,41 +24,41 @@ class ImportProgress(NamedTuple):
     """None while the length of the step is unknown."""
 
 
-ProgressCallback = Callable[[ImportProgress], None]
-
-
 async def import_catalogue_file(
     session: AsyncSession,
     content: bytes,
     now: datetime,
     *,
     dry_run: bool = False,
-    report_progress: ProgressCallback = lambda progress: None,
+    report_progress: Callable[[ImportProgress], None] = lambda progress: None,
 ) -> CatalogueImportOutput:
     """Upsert the valid rows of `content` by name, company and pack, in the caller's transaction."""
     parser = await asyncio.to_thread(CatalogueFileParser, content)
-    await staging.create_staging_table(session)
-    while rows := await asyncio.to_thread(parser.read_batch, BATCH_SIZE):
+    rows = await asyncio.to_thread(parser.read_batch, BATCH_SIZE)
+    await lock_catalogue(session)
+    last_rank = await staging.get_last_rank(session)
+    created_count = updated_count = 0
+    changed_ids: list[UUID] = []
+    while rows:
+        report_progress(ImportProgress("Importing", parser.row_count, parser.estimated_row_count))
         await staging.stage_rows(session, rows)
-        report_progress(ImportProgress("Reading", parser.row_count, parser.estimated_row_count))
-    report_progress(ImportProgress("Reading", completed=1, total=1))
+        # A thread parses the next batch while PostgreSQL writes this one.
+        next_rows = asyncio.create_task(asyncio.to_thread(parser.read_batch, BATCH_SIZE))
+        batch_counts = await staging.stage_changes(session)
+        created_count += batch_counts.created_count
+        updated_count += batch_counts.updated_count
+        if any(batch_counts) and not dry_run:
+            changed_ids += await staging.apply_changes(session, last_rank, now)
+        await staging.drop_staging_tables(session)
+        rows = await next_rows
+    report_progress(ImportProgress("Importing", completed=1, total=1))
 
-    with _report_step("Comparing", report_progress):
-        await lock_catalogue(session)
-        change_counts = await staging.stage_changes(session)
-    if any(change_counts) and not dry_run:
-        with _report_step("Saving", report_progress):
-            medicine_ids = await staging.apply_changes(session, now)
-        with _report_step("Indexing", report_progress):
-            await index_medicines(session, medicine_ids)
-    return _build_report(parser, change_counts)
-
-
-@contextmanager
-def _report_step(step: str, report_progress: ProgressCallback) -> Iterator[None]:
-    report_progress(ImportProgress(step, completed=0, total=None))
-    yield
-    report_progress(ImportProgress(step, completed=1, total=1))
+    if changed_ids:
+        report_progress(ImportProgress("Indexing", completed=0, total=None))
+        await staging.refresh_statistics(session)
+        await index_medicines(session, changed_ids)
+        report_progress(ImportProgress("Indexing", completed=1, total=1))
+    return _build_report(parser, staging.ChangeCounts(created_count, updated_count))
 
 
 def _build_report(

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -14,7 +14,7 @@ from dawakosh.catalogue.descriptions import (
     describe_medicine,
     fold_identity_text,
 )
-from dawakosh.catalogue.models import Company, Medicine
+from dawakosh.catalogue.models import MAX_RANK, Company, Medicine
 from dawakosh.catalogue.schemas import CompanyOutput
 from dawakosh.catalogue.service import get_medicine
 from dawakosh.catalogue_maintenance.schemas import (
@@ -35,16 +35,12 @@ async def lock_catalogue(session: AsyncSession) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("catalogue"))))
 
 
-async def get_last_rank(session: AsyncSession) -> int:
-    return await session.scalar(select(func.max(Medicine.rank))) or 0
-
-
 async def list_companies(
     session: AsyncSession, name_prefix: str, page_request: PageRequest
 ) -> Page[CompanyOutput]:
     return await fetch_page(
         session,
-        select(Company).where(Company.name_lower.between(*_get_prefix_range(name_prefix))),
+        select(Company).where(_build_prefix_condition(Company.name_lower, name_prefix)),
         page_request,
         sort_columns=[Company.name_lower],
         build_item=CompanyOutput.model_validate,
@@ -73,7 +69,7 @@ async def list_medicines(
         session,
         select(Medicine)
         .options(joinedload(Medicine.company))
-        .where(Medicine.name_lower.between(*_get_prefix_range(name_prefix))),
+        .where(_build_prefix_condition(Medicine.name_lower, name_prefix)),
         page_request,
         sort_columns=[Medicine.name_lower, Medicine.company_id, Medicine.pack_lower],
         build_item=build_medicine_output,
@@ -103,7 +99,7 @@ async def create_medicine(session: AsyncSession, details: MedicineInput, now: da
         mrp_updated_at=now,
         schedule=details.schedule,
         active=details.active,
-        rank=await get_last_rank(session) + 1 if details.rank is None else details.rank,
+        rank=MAX_RANK if details.rank is None else details.rank,
     )
     return await _save_medicine(session, medicine)
 
@@ -164,7 +160,9 @@ async def _save_medicine(session: AsyncSession, medicine: Medicine) -> Medicine:
     return medicine
 
 
-def _get_prefix_range(name_prefix: str) -> tuple[str, str]:
+def _build_prefix_condition(
+    column: SQLColumnExpression[str], name_prefix: str
+) -> ColumnElement[bool]:
     """Unlike LIKE, a range uses the index in the generic plan of a prepared statement too."""
     prefix = fold_identity_text(name_prefix)
-    return prefix, prefix + MAX_CODE_POINT
+    return and_(column >= prefix, column < prefix + MAX_CODE_POINT)

@@ -1,29 +1,35 @@
-"""The SQL of an import: copy rows to a temporary table, compare them, apply the differences."""
+"""The SQL for one batch of an import: copy it to a temporary table, compare, apply."""
 
+import asyncio
 from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple, cast
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from psycopg import AsyncConnection
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dawakosh.catalogue.descriptions import MedicineDescription
-from dawakosh.catalogue_maintenance.file_parser import CatalogueRow, RowDetails
-from dawakosh.catalogue_maintenance.service import get_last_rank
+from dawakosh.catalogue.models import MAX_RANK, Medicine
+from dawakosh.catalogue_maintenance.row_parser import CatalogueRow, OptionalValues, RowDetails
+
+ROWS_PER_LOOP_ITERATION = 250
+ID_PREFIX_LENGTH = 24
 
 CREATE_STAGED_ROWS = """
 CREATE TEMPORARY TABLE staged_rows (
     name text, name_lower text COLLATE "C", pack text, pack_lower text COLLATE "C",
     form text, form_label text, form_key text, strength text,
     composition text, composition_key text COLLATE "C", salt_names text[],
-    row_number integer, company text, company_lower text COLLATE "C", mrp_paise integer,
-    truncated_key text COLLATE "C", has_strength boolean, has_schedule boolean,
+    position integer, company text, company_lower text COLLATE "C", mrp_paise integer,
+    truncated_key text COLLATE "C", stated_form text, stated_strength text, has_schedule boolean,
     schedule text, active boolean, rank integer
 ) ON COMMIT DROP
 """
-STAGED_COLUMNS = ", ".join(MedicineDescription._fields + RowDetails._fields)
+STAGED_COLUMNS = ", ".join(
+    MedicineDescription._fields + RowDetails._fields + OptionalValues._fields
+)
 COPY_STAGED_ROWS = f"COPY staged_rows ({STAGED_COLUMNS}) FROM STDIN"
 
 # One row for each new (`id` is null) or changed medicine, with its values after the import.
@@ -31,13 +37,17 @@ COPY_STAGED_ROWS = f"COPY staged_rows ({STAGED_COLUMNS}) FROM STDIN"
 # file only respells, or lists in part because it has too few salt columns.
 CREATE_STAGED_CHANGES = """
 CREATE TEMPORARY TABLE staged_changes ON COMMIT DROP AS
-SELECT stored.id, staged.row_number, staged.name, staged.name_lower, staged.pack,
-       staged.pack_lower, staged.company, staged.company_lower, merged.*
+SELECT stored.id, staged.position, staged.name, staged.name_lower, staged.pack,
+       staged.pack_lower, staged.company, staged.company_lower, companies.id AS company_id,
+       merged.*
 FROM staged_rows AS staged
 LEFT JOIN companies ON companies.name_lower = staged.company_lower
-LEFT JOIN medicines AS stored
-    ON (stored.name_lower, stored.company_id, stored.pack_lower)
-     = (staged.name_lower, companies.id, staged.pack_lower)
+LEFT JOIN LATERAL (
+    SELECT * FROM medicines
+    WHERE (name_lower, company_id, pack_lower)
+        = (staged.name_lower, companies.id, staged.pack_lower)
+    LIMIT 1 -- Forces one index probe for each row instead of one table scan for each batch.
+) AS stored ON true
 CROSS JOIN LATERAL (
     SELECT stored.composition_key = staged.composition_key
         OR string_to_array(stored.composition_key, '+')
@@ -45,7 +55,7 @@ CROSS JOIN LATERAL (
 ) AS salt_rule
 CROSS JOIN LATERAL (
     SELECT staged.form_label = '' AND (stored.form_label <> '' OR keeps_salts) AS keeps_form,
-           NOT staged.has_strength
+           staged.stated_strength IS NULL
                AND (keeps_salts OR stored.composition = staged.composition) AS keeps_strength
 ) AS derivation_rules
 CROSS JOIN LATERAL (
@@ -73,10 +83,10 @@ COUNT_CHANGES = "SELECT count(*) - count(id), count(id) FROM staged_changes"
 
 INSERT_COMPANIES = """
 INSERT INTO companies (id, name, name_lower)
-SELECT gen_random_uuid(), company, company_lower
+SELECT DISTINCT ON (company_lower) gen_random_uuid(), company, company_lower
 FROM staged_changes
-WHERE row_number IN (SELECT min(row_number) FROM staged_changes GROUP BY company_lower)
-ON CONFLICT (name_lower) DO NOTHING
+WHERE company_id IS NULL
+ORDER BY company_lower, position
 """
 
 UPDATE_MEDICINES = """
@@ -93,25 +103,24 @@ WHERE stored.id = change.id
 RETURNING stored.id
 """
 
-# Unranked medicines follow all ranked ones, in file order. The insertion order stores each
-# substitute group on adjacent pages.
+# Medicines without a rank follow the stored ones, in file order. A batch's IDs share a random
+# prefix and ascend by composition, so indexes on the ID are written sequentially, and the rows and
+# listings of a substitute group lie on few pages.
 INSERT_MEDICINES = """
 INSERT INTO medicines (
     id, company_id, name, name_lower, pack, pack_lower, form, form_label, form_key, strength,
     composition, composition_key, salt_names, mrp_paise, mrp_updated_at, schedule, active, rank
 )
-SELECT gen_random_uuid(), companies.id, change.name, change.name_lower, pack, pack_lower,
-       form, form_label, form_key, strength, composition, composition_key, salt_names,
-       mrp_paise, :now, schedule, active,
-       coalesce(
-           rank,
-           (SELECT greatest(max(rank), :last_rank) FROM staged_changes)
-               + row_number() OVER (ORDER BY change.row_number)
-       )
+SELECT CAST(
+           :id_prefix
+           || lpad(to_hex(row_number() OVER (ORDER BY composition_key, mrp_paise)), 8, '0') AS uuid
+       ),
+       companies.id, change.name, change.name_lower, pack, pack_lower, form, form_label, form_key,
+       strength, composition, composition_key, salt_names, mrp_paise, :now, schedule, active,
+       coalesce(rank, least(:last_rank + position, :max_rank))
 FROM staged_changes AS change
 JOIN companies ON companies.name_lower = change.company_lower
 WHERE change.id IS NULL
-ORDER BY composition_key, mrp_paise
 RETURNING id
 """
 
@@ -121,37 +130,54 @@ class ChangeCounts(NamedTuple):
     updated_count: int
 
 
-async def create_staging_table(session: AsyncSession) -> None:
-    await session.execute(text(CREATE_STAGED_ROWS))
-
-
 async def stage_rows(session: AsyncSession, rows: Sequence[CatalogueRow]) -> None:
+    # JIT compilation of these statements takes longer than their execution.
+    await session.execute(text("SET LOCAL jit = off"))
+    await session.execute(text(CREATE_STAGED_ROWS))
     # SQLAlchemy has no COPY, so this uses the session's psycopg connection.
     pooled_connection = await (await session.connection()).get_raw_connection()
     connection = cast(AsyncConnection, pooled_connection.driver_connection)
     async with connection.cursor() as cursor, cursor.copy(COPY_STAGED_ROWS) as copy:
-        for row in rows:
-            await copy.write_row((*row.description, *row.details))
+        for index, row in enumerate(rows):
+            await copy.write_row((*row.description, *row.details, *row.optional_values))
+            # write_row suspends only when the socket is full, which would starve other requests.
+            if index % ROWS_PER_LOOP_ITERATION == 0:
+                await asyncio.sleep(0)
 
 
 async def stage_changes(session: AsyncSession) -> ChangeCounts:
     """Compare the staged rows with the catalogue, without changing it."""
-    # Autovacuum does not analyse temporary tables.
-    await session.execute(text("ANALYZE staged_rows (name_lower, company_lower, pack_lower)"))
     await session.execute(text(CREATE_STAGED_CHANGES))
     return ChangeCounts(*(await session.execute(text(COUNT_CHANGES))).one())
 
 
-async def apply_changes(session: AsyncSession, now: datetime) -> list[UUID]:
+async def apply_changes(session: AsyncSession, last_rank: int, now: datetime) -> list[UUID]:
     """Write the staged changes, and return the IDs of the created and updated medicines."""
-    await session.execute(text("ANALYZE staged_changes (id, company_lower, row_number)"))
+    # Autovacuum does not analyse temporary tables.
+    await session.execute(text("ANALYZE staged_changes (id)"))
     await session.execute(text(INSERT_COMPANIES))
-    await session.execute(text("ANALYZE companies"))
-    parameters = {"now": now, "last_rank": await get_last_rank(session)}
-    medicine_ids = [
+    parameters = {
+        "now": now,
+        "last_rank": last_rank,
+        "max_rank": MAX_RANK,
+        "id_prefix": uuid4().hex[:ID_PREFIX_LENGTH],
+    }
+    return [
         *await session.scalars(text(UPDATE_MEDICINES), parameters),
         *await session.scalars(text(INSERT_MEDICINES), parameters),
     ]
-    # Without this, queries would be planned on the old statistics until autovacuum runs.
-    await session.execute(text("ANALYZE medicines"))
-    return medicine_ids
+
+
+async def drop_staging_tables(session: AsyncSession) -> None:
+    await session.execute(text("DROP TABLE staged_rows, staged_changes"))
+
+
+async def get_last_rank(session: AsyncSession) -> int:
+    """Return the highest rank below MAX_RANK, which marks a medicine as always last."""
+    statement = select(func.max(Medicine.rank)).where(Medicine.rank < MAX_RANK)
+    return await session.scalar(statement) or 0
+
+
+async def refresh_statistics(session: AsyncSession) -> None:
+    """Without this, queries would be planned on the old statistics until autovacuum runs."""
+    await session.execute(text("ANALYZE companies, medicines"))

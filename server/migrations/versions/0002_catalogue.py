@@ -38,7 +38,7 @@ def upgrade() -> None:
         sa.Column("mrp_updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("schedule", schedule_type),
         sa.Column("active", sa.Boolean, nullable=False),
-        sa.Column("rank", sa.Integer, nullable=False, index=True),
+        sa.Column("rank", sa.Integer, nullable=False),
         sa.UniqueConstraint("name_lower", "company_id", "pack_lower"),
         sa.CheckConstraint("mrp_paise > 0", name="positive_mrp"),
     )

@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, seed
+from hypothesis import given
 from hypothesis import strategies as st
 
 from dawakosh.catalogue.compositions import (
@@ -117,7 +117,6 @@ def test_name_with_more_strengths_than_salts_has_no_key():
     assert derive_composition_key("Glimora 2mg/500mg", composition) == composition.key
 
 
-@seed(1)
 @given(SALTS)
 def test_key_ignores_order_case_spacing_and_mass_unit(salts):
     respelled = "+".join(f"{name.upper()}  ({mg * 1000}MCG)" for name, mg in reversed(salts))
@@ -125,7 +124,6 @@ def test_key_ignores_order_case_spacing_and_mass_unit(salts):
     assert parse_composition(respelled).key == parse_composition(format_salts(salts)).key
 
 
-@seed(1)
 @given(SALTS, SALTS)
 def test_keys_are_equal_only_for_equal_salts(first, second):
     first_key = parse_composition(format_salts(first)).key
@@ -134,7 +132,6 @@ def test_keys_are_equal_only_for_equal_salts(first, second):
     assert (first_key == second_key) == (sorted(first) == sorted(second))
 
 
-@seed(1)
 @given(SALTS)
 def test_display_text_parses_to_same_composition(salts):
     composition = parse_composition(format_salts(salts))
@@ -142,7 +139,6 @@ def test_display_text_parses_to_same_composition(salts):
     assert parse_composition(composition.text) == composition
 
 
-@seed(1)
 @given(st.text() | st.text(alphabet="ab 015.,/%()+mgl"))
 def test_arbitrary_text_has_key_only_with_a_digit(text):
     assert parse_composition(text).key is None or any(map(str.isdigit, text))

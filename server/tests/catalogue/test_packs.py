@@ -1,7 +1,7 @@
 from decimal import Decimal
 
 import pytest
-from hypothesis import given, seed
+from hypothesis import given
 from hypothesis import strategies as st
 
 from dawakosh.catalogue.packs import PackSize, parse_pack_size
@@ -45,7 +45,6 @@ def test_unit_price_rounds_half_up():
     assert PackSize(Decimal(10), "tablet").calculate_unit_price(1025) == 103
 
 
-@seed(1)
 @given(st.text() | st.text(alphabet="01. xml"))
 def test_parsed_quantity_is_positive(pack):
     pack_size = parse_pack_size(pack, "tablet")

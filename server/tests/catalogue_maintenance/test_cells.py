@@ -1,7 +1,7 @@
 from contextlib import suppress
 
 import pytest
-from hypothesis import given, seed
+from hypothesis import given
 from hypothesis import strategies as st
 
 from dawakosh.catalogue.models import MAX_MRP_PAISE
@@ -42,13 +42,11 @@ def test_rejects_invalid_mrp(cell):
         parse_mrp_paise(cell)
 
 
-@seed(1)
 @given(st.integers(1, MAX_MRP_PAISE), st.sampled_from(["{}.{:02}", "₹{:,}.{:02}", "{},{:02}"]))
 def test_formatted_mrp_parses_to_exact_paise(paise, template):
     assert parse_mrp_paise(template.format(*divmod(paise, 100))) == paise
 
 
-@seed(1)
 @given(st.text() | st.text(alphabet="019,. ₹"))
 def test_arbitrary_mrp_is_in_range_or_a_row_error(cell):
     with suppress(InvalidRowError):

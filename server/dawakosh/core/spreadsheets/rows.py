@@ -17,6 +17,10 @@ class SpreadsheetRow:
     def get_cell(self, index: int) -> str:
         return self.cells[index] if index < len(self.cells) else ""
 
+    def get_cells(self, indexes: Iterable[int]) -> list[str]:
+        cells, cell_count = self.cells, len(self.cells)
+        return [cells[index] if index < cell_count else "" for index in indexes]
+
 
 class SpreadsheetRows(Iterator[SpreadsheetRow]):
     """Iterates over the non-blank rows of a file, with normalised cells."""
@@ -29,7 +33,7 @@ class SpreadsheetRows(Iterator[SpreadsheetRow]):
 
     def __next__(self) -> SpreadsheetRow:
         for number, raw_cells in self._numbered_rows:
-            cells = [_normalise_cell(cell) if cell else "" for cell in raw_cells]
+            cells = _normalise_cells(raw_cells)
             while cells and not cells[-1]:
                 cells.pop()
             if cells:
@@ -37,5 +41,8 @@ class SpreadsheetRows(Iterator[SpreadsheetRow]):
         raise StopIteration
 
 
-def _normalise_cell(cell: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)).split())
+def _normalise_cells(cells: list[str]) -> list[str]:
+    row_text = "".join(cells)
+    if not (row_text.isascii() and row_text.isprintable()):
+        cells = [unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)) for cell in cells]
+    return [" ".join(cell.split()) for cell in cells]
