@@ -1,5 +1,6 @@
 """The application factory, which the production, development and test entry points share."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -24,9 +25,12 @@ from dawakosh.routers import ROUTERS
 
 # Higher levels barely shrink JSON further, and compression runs on the event loop.
 GZIP_LEVEL = 4
+# At Python's default of 700, a file import triggers full collections that block the event loop.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_app(settings: ApiSettings, services: Services) -> FastAPI:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
 
     @asynccontextmanager

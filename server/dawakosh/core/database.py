@@ -17,6 +17,8 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation takes longer than any of this API's statements runs.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
 
 SessionFactory = async_sessionmaker[AsyncSession]
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
@@ -61,7 +63,7 @@ def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
         pool_pre_ping=True,
         # Statement parameters hold phone numbers and members' text, and errors are logged.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
 
 
