@@ -1,0 +1,92 @@
+"""Loads the candidates of many stock rows with one statement."""
+
+from collections.abc import Collection, Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BindParameter, Select, Text, any_, func, literal, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dawakosh.catalogue.models import Company, Medicine
+from dawakosh.search.models import EntryKind, SearchEntry
+from dawakosh.stock_import.candidates import Candidate
+from dawakosh.stock_import.models import ImportMapping
+
+CandidatesByKey = dict[str, list[Candidate]]
+
+# In the order of Candidate's fields.
+SELECT_CANDIDATES = (
+    select(
+        Medicine.id,
+        Medicine.name,
+        Medicine.form,
+        Medicine.strength,
+        Medicine.pack,
+        Medicine.composition,
+        Medicine.mrp_paise,
+        Medicine.company_id,
+        Company.name,
+        Medicine.active,
+    )
+    .join_from(Medicine, Company)
+    .order_by(Medicine.rank, Medicine.id)
+)
+
+
+async def fetch_active_candidates(
+    session: AsyncSession, brand_keys: Collection[str]
+) -> CandidatesByKey:
+    statement = (
+        SELECT_CANDIDATES.add_columns(SearchEntry.brand_key)
+        .join(SearchEntry, SearchEntry.medicine_id == Medicine.id)
+        .where(SearchEntry.brand_key == any_(_bind_texts(brand_keys)))
+        .where(SearchEntry.kind == EntryKind.NAME)
+    )
+    return await _group_candidates(session, statement)
+
+
+async def fetch_inactive_candidates(
+    session: AsyncSession, brands: Collection[str]
+) -> CandidatesByKey:
+    """The search index omits inactive medicines, so this reads a range of the name index."""
+    brand_table = func.unnest(_bind_texts(brands)).table_valued("brand").render_derived()
+    brand = brand_table.c.brand
+    # In byte order a space, a digit and a hyphen all precede "a", so the range ends with the word.
+    starts_with_brand = (Medicine.name_lower >= brand) & (Medicine.name_lower < brand.concat("a"))
+    # A sorted lateral subquery runs once for each brand; a plain join would scan the catalogue.
+    medicines = SELECT_CANDIDATES.where(starts_with_brand, ~Medicine.active).lateral()
+    statement = select(medicines, brand).join_from(brand_table, medicines, true())
+    return await _group_candidates(session, statement)
+
+
+async def fetch_named_candidates(session: AsyncSession, names: Collection[str]) -> CandidatesByKey:
+    statement = SELECT_CANDIDATES.add_columns(Medicine.name_lower).where(
+        Medicine.name_lower == any_(_bind_texts(names)), Medicine.active
+    )
+    return await _group_candidates(session, statement)
+
+
+async def fetch_mapped_candidates(
+    session: AsyncSession, firm_id: UUID, text_keys: Collection[str]
+) -> CandidatesByKey:
+    statement = (
+        SELECT_CANDIDATES.add_columns(ImportMapping.text_key)
+        .join(ImportMapping, ImportMapping.medicine_id == Medicine.id)
+        .where(ImportMapping.firm_id == firm_id, Medicine.active)
+        .where(ImportMapping.text_key == any_(_bind_texts(text_keys)))
+    )
+    return await _group_candidates(session, statement)
+
+
+async def _group_candidates(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]]
+) -> CandidatesByKey:
+    """Group the rows of `statement` by its last column, each group in rank order."""
+    candidates: CandidatesByKey = {}
+    for *columns, key in await session.execute(statement):
+        candidates.setdefault(key, []).append(Candidate(*columns))
+    return candidates
+
+
+def _bind_texts(texts: Collection[str]) -> BindParameter[Sequence[str]]:
+    return literal(list(texts), ARRAY(Text))

@@ -1,0 +1,63 @@
+"""Decides which medicine a stock row names.
+
+A wrong listing sends a chemist to the wrong stockist, so every doubt becomes a review.
+"""
+
+from collections.abc import Sequence
+
+from dawakosh.stock_import.candidates import Candidate, filter_candidates
+from dawakosh.stock_import.name_rules import do_forms_agree, do_words_agree, is_named_in_notes
+from dawakosh.stock_import.reviews import Match, request_review, suggest_variants
+from dawakosh.stock_import.schemas import ReviewReason, RowStatus
+from dawakosh.stock_import.strength_rules import do_strengths_agree
+from dawakosh.stock_import.terms import NameTerms
+from dawakosh.stock_import.tie_breaks import break_ties, has_same_company, merge_packs
+
+
+def match_row(row: NameTerms, brand_candidates: Sequence[Candidate]) -> Match:
+    """Match `row` among the medicines of its brand, which are in rank order.
+
+    Discontinued medicines compete too: a row that names one must not fall to its active sibling.
+    """
+    same_name = filter_candidates(row, brand_candidates, do_words_agree)
+    if not same_name:
+        return suggest_variants(row, brand_candidates)
+    same_form = filter_candidates(row, same_name, do_forms_agree)
+    if not same_form:
+        return request_review(row, same_name, ReviewReason.FORM_DIFFERS)
+    compatible = _drop_superseded(filter_candidates(row, same_form, do_strengths_agree))
+    if not compatible:
+        return request_review(row, same_form, ReviewReason.STRENGTH_DIFFERS)
+    if row.notes and (noted := filter_candidates(row, brand_candidates, is_named_in_notes)):
+        return request_review(row, [*noted, *compatible], ReviewReason.SEVERAL_MATCHES)
+
+    finalists = merge_packs(row, break_ties(row, compatible))
+    if len(finalists) == 1 and finalists[0].active and not _is_other_generic(row, finalists[0]):
+        return Match(RowStatus.MATCHED, medicine=finalists[0].output)
+    choices = finalists if any(finalist.active for finalist in finalists) else compatible
+    return request_review(row, choices, _get_choice_reason(row, choices))
+
+
+def _drop_superseded(candidates: Sequence[Candidate]) -> Sequence[Candidate]:
+    """Drop each discontinued medicine that has an active one of the same name."""
+    active_names = {candidate.name.lower() for candidate in candidates if candidate.active}
+    return [
+        candidate
+        for candidate in candidates
+        if candidate.active or candidate.name.lower() not in active_names
+    ]
+
+
+def _is_other_generic(row: NameTerms, candidate: Candidate) -> bool:
+    """Many companies make a "Paracetamol Tablet", so a stated company must be this one."""
+    if not row.company_word or has_same_company(row, candidate):
+        return False
+    return row.brand in candidate.composition.lower().split()
+
+
+def _get_choice_reason(row: NameTerms, choices: Sequence[Candidate]) -> ReviewReason:
+    forms = {choice.form for choice in choices}
+    forms_and_strengths = {(choice.form, choice.terms.strengths) for choice in choices}
+    if not row.strengths and len(forms_and_strengths) > len(forms):
+        return ReviewReason.STRENGTH_MISSING
+    return ReviewReason.SEVERAL_MATCHES

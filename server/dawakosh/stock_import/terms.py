@@ -1,0 +1,124 @@
+"""Reduces a stock row or a catalogue name to the terms that the matching rules compare."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import NamedTuple
+
+from dawakosh.catalogue.name_parser import (
+    ParsedName,
+    Quantity,
+    Token,
+    TokenKind,
+    parse_medicine_name,
+)
+from dawakosh.search.keys import extract_brand
+from dawakosh.stock_import import vocabulary
+from dawakosh.stock_import.report import ItemDescription
+
+SUFFIX_CACHE_SIZE = 8192
+FORM_TOKEN_KINDS = (TokenKind.FORM, TokenKind.QUALIFIER)
+
+
+class _Suffix(NamedTuple):
+    """What follows the first word. Most names share theirs ("500mg Tablet") with many others."""
+
+    words: tuple[str, ...]
+    words_after_form: frozenset[str]
+    has_number_after_form: bool
+    form_words: frozenset[str]
+
+
+@dataclass(slots=True)
+class NameTerms:
+    brand: str
+    words: tuple[str, ...]
+    """Brand, variant and flavour words in order, with abbreviations expanded."""
+    words_after_form: frozenset[str]
+    strengths: tuple[Quantity, ...]
+    ends_with_bare_number: bool
+    """The last strength follows the form and has no unit, so it may be a pack size."""
+    form: str
+    form_words: frozenset[str]
+    """How the form is spelled and qualified: eye, dry, penfill."""
+    pack_sizes: tuple[Quantity, ...]
+    notes: tuple[str, ...]
+    company_word: str = ""
+    heading_word: str = ""
+
+
+def extract_name_terms(name: str) -> NameTerms:
+    text = vocabulary.BRACKETED_TERM_PATTERN.sub(_remove_brackets, name.lower())
+    parsed = parse_medicine_name(vocabulary.PHRASE_PATTERN.sub(_replace_phrase, text))
+    first_words = tuple([word for kind, word in parsed.tokens[:1] if kind is TokenKind.WORD])
+    suffix = _classify_tokens(parsed.tokens[len(first_words) :], parsed.form)
+    return NameTerms(
+        brand=extract_brand(parsed),
+        words=first_words + suffix.words,
+        words_after_form=suffix.words_after_form,
+        strengths=parsed.strengths,
+        ends_with_bare_number=suffix.has_number_after_form and not parsed.strengths[-1].unit,
+        form=parsed.form,
+        form_words=suffix.form_words,
+        pack_sizes=parsed.pack_sizes,
+        notes=parsed.notes,
+    )
+
+
+def extract_row_terms(description: ItemDescription) -> NameTerms:
+    text = description.text.lower().replace("{", "(").replace("}", ")")
+    text = vocabulary.ITEM_CODE_PATTERN.sub("", text)
+    terms = extract_name_terms(vocabulary.PACK_COUNT_PATTERN.sub(r"\1\2's", text))
+    terms.heading_word = extract_company_word(description.heading)
+    terms.company_word = extract_company_word(description.company)
+    if description.pack:
+        pack = parse_pack(description.pack)
+        terms.form = terms.form or pack.form
+        terms.pack_sizes += get_pack_sizes(pack)
+    return terms
+
+
+def parse_pack(pack: str) -> ParsedName:
+    # The parser takes a leading word for the brand, and a pack label has none.
+    return parse_medicine_name(f"pack {pack}")
+
+
+def get_pack_sizes(pack: ParsedName) -> tuple[Quantity, ...]:
+    """In a pack label every number is a size, including those that a name would use as strength."""
+    return pack.pack_sizes + pack.strengths
+
+
+def extract_company_word(company: str) -> str:
+    """Billing software keeps little more than the first word: "ALKEM(HC)", "DR.REDDY"."""
+    match = re.search(r"[a-z]{3,}", company.lower())
+    return match[0] if match else ""
+
+
+def _replace_phrase(match: re.Match[str]) -> str:
+    return f" {vocabulary.REPLACEMENT_BY_PHRASE[match[0]]} "
+
+
+def _remove_brackets(match: re.Match[str]) -> str:
+    return f" {match[1]} "
+
+
+@lru_cache(maxsize=SUFFIX_CACHE_SIZE)
+def _classify_tokens(tokens: tuple[Token, ...], form: str) -> _Suffix:
+    kinds = [token.kind for token in tokens]
+    form_index = kinds.index(TokenKind.FORM) if form else len(tokens)
+    return _Suffix(
+        words=_get_words(tokens, form),
+        words_after_form=frozenset(_get_words(tokens[form_index:], form)),
+        has_number_after_form=TokenKind.NUMBER in kinds[form_index:],
+        form_words=frozenset(text for kind, text in tokens if kind in FORM_TOKEN_KINDS),
+    )
+
+
+def _get_words(tokens: Sequence[Token], form: str) -> tuple[str, ...]:
+    return tuple(
+        vocabulary.WORD_BY_ABBREVIATION.get(text, text)
+        for kind, text in tokens
+        # "Soft" qualifies only a capsule; in "Mupi Soft Ointment" it belongs to the brand.
+        if kind is TokenKind.WORD or (text == "soft" and form != "capsule")
+    )
