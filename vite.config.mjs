@@ -17,8 +17,6 @@ export default defineConfig({
         rewrite: path => path.replace('/api', ''),
         ws: true,
       },
-      // The terms and privacy pages link to their assets by absolute path.
-      '^/static/': process.env.API_URL,
     },
   },
 });

@@ -1,10 +1,6 @@
 import { generatePhone, lockPhone } from '../../dev/testing/factories';
 import { expect, test } from '../support/fixtures';
-
-async function submitPhone(page, phone = generatePhone()) {
-  await page.getByLabel('Mobile number').fill(phone);
-  await page.getByRole('button', { name: 'Send code' }).click();
-}
+import { submitPhone } from '../support/signInSteps';
 
 test('welcome', async ({ app, page }) => {
   await app.open();

@@ -14,7 +14,7 @@ const RESERVED_HEIGHT = 540;
 export default function WelcomePanel({ isCollapsed }) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const { width, height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
   const expandedHeight = Math.min(
     MAX_HEIGHT,
     Math.max(MIN_HEIGHT, windowHeight - RESERVED_HEIGHT),
@@ -33,7 +33,7 @@ export default function WelcomePanel({ isCollapsed }) {
 
   return (
     <Animated.View style={[styles.panel, { height }]}>
-      <WelcomeIllustration width={width} height={expandedHeight} />
+      <WelcomeIllustration width="100%" height={expandedHeight} />
     </Animated.View>
   );
 }

@@ -1,0 +1,18 @@
+import { createMember, VALID_CODE } from '../../dev/testing/factories';
+import { expect, test } from '../support/fixtures';
+import { submitPhone } from '../support/signInSteps';
+
+test('a member signs in and stays signed in after a reload', async ({
+  app,
+  page,
+}) => {
+  const member = await createMember();
+  await app.open();
+
+  await submitPhone(page, member.phone);
+  await page.getByLabel('6-digit code').pressSequentially(VALID_CODE);
+  await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByText(member.city.name, { exact: true })).toBeVisible();
+});
