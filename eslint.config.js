@@ -9,9 +9,15 @@ const SERVICE_IMPORTS = {
   regex: '^\\.{1,2}/(.+/)?services/',
   message: 'Only entry points import services/. Call useServices() instead.',
 };
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message: 'Metro bundles the whole index. Import from date-fns/<function>.',
+};
 
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { patterns }] };
+  return {
+    'no-restricted-imports': ['error', { patterns, paths: [DATE_FNS_INDEX] }],
+  };
 }
 
 module.exports = [

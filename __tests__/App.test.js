@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import { createFakeStorage } from '../dev/fakes/storage';
 import { createMedicine, createMember } from '../dev/testing/factories';

@@ -16,8 +16,9 @@ function runCommand(command, args) {
 }
 
 function assertNoDevelopmentModules(sourceMapPath) {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const developmentModules = sources
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const developmentModules = sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source))
     .filter(source => DEVELOPMENT_PATH_PATTERN.test(source));
   if (developmentModules.length > 0) {
@@ -40,6 +41,7 @@ function buildBundle(platform) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   assertNoDevelopmentModules(sourceMapPath);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import {
   createMember,
