@@ -6,6 +6,14 @@ function updateFeeds(queryClient, updatePosts) {
   updateCachedItems(queryClient, queryKeys.latestPosts(), updatePosts);
 }
 
+/** A first page that was requested before a write would undo it. */
+function cancelFeedRefetches(queryClient) {
+  queryClient.cancelQueries({
+    queryKey: queryKeys.latestPosts(),
+    predicate: query => query.state.data !== undefined,
+  });
+}
+
 export function findFeedPost(queryClient, postId) {
   return queryClient
     .getQueriesData({ queryKey: queryKeys.feed() })
@@ -21,6 +29,7 @@ export function updateFeedPost(queryClient, postId, updatePost) {
 }
 
 export function removeFeedPosts(queryClient, shouldRemove) {
+  cancelFeedRefetches(queryClient);
   updateFeeds(queryClient, posts => posts.filter(post => !shouldRemove(post)));
 }
 

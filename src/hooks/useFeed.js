@@ -26,8 +26,8 @@ function useLatestPageOptions(cityId, tag) {
 
   return {
     queryKey: queryKeys.latestPosts(cityId, tag),
-    async queryFn({ client }) {
-      const page = await fetchPosts(httpClient, cityId, { tag });
+    async queryFn({ client, signal }) {
+      const page = await fetchPosts(httpClient, cityId, { tag, signal });
       updateCachedItems(client, queryKeys.feed(cityId, tag), posts =>
         posts.map(post => reconcilePost(post, page)),
       );
@@ -64,7 +64,9 @@ export function useFeed({ cityId, tag, hasScrolledRef }) {
     listQuery.data && latestPage
       ? countNewPosts(listQuery.items, latestPage)
       : 0;
-  const isListEmpty = listQuery.items.length === 0;
+  // An empty or failed list has no reading position to preserve.
+  const shouldFillList =
+    listQuery.items.length === 0 && (newPostCount > 0 || listQuery.isError);
 
   const showPage = useCallback(
     page => replaceCachedPages(queryClient, queryKeys.feed(cityId, tag), page),
@@ -85,12 +87,18 @@ export function useFeed({ cityId, tag, hasScrolledRef }) {
     refreshCachedList().catch(noop);
   }, [cityId, tag]);
 
-  // An empty list has no reading position to preserve.
   useEffect(() => {
-    if (isListEmpty && newPostCount > 0) {
+    if (shouldFillList && latestPage) {
       showPage(latestPage);
     }
-  }, [isListEmpty, newPostCount, latestPage, showPage]);
+  }, [shouldFillList, latestPage, showPage]);
+
+  async function refreshList() {
+    // An offline fetch would wait, and replace the list on some later reconnect.
+    if (onlineManager.isOnline()) {
+      showPage(await fetchLatestPage());
+    }
+  }
 
   return {
     listQuery,
@@ -99,6 +107,6 @@ export function useFeed({ cityId, tag, hasScrolledRef }) {
       newPostCount === latestPage?.items.length &&
       Boolean(latestPage.nextCursor),
     showNewPosts: () => showPage(latestPage),
-    refreshList: () => fetchLatestPage().then(showPage),
+    refreshList,
   };
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import inputRules from '../../../api/inputRules.json';
 import ActionButton from '../../../components/ActionButton';
@@ -15,15 +15,16 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePublishPost } from '../../../hooks/usePosts';
 import { POST_DRAFT_ID } from '../../../store/draftsSlice';
+import { createThemedStyles } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 import Byline from './Byline';
 import TagPicker from './TagPicker';
 import { useDraftForm } from './useDraftForm';
 
-// The byline and the tags above the input, and the counter below it.
-const INPUT_SURROUNDINGS_HEIGHT = 180;
-const MIN_INPUT_HEIGHT = 88;
-const PREFERRED_INPUT_HEIGHT = 132;
+// The byline and the tags above the input, and the counter and error below it.
+const INPUT_SURROUNDINGS_HEIGHT = 224;
+const MIN_INPUT_HEIGHT = 80;
+const PREFERRED_INPUT_HEIGHT = 116;
 
 /** Limits the input to the space above the keyboard, so that long text scrolls and the caret stays visible. */
 function getInputHeightRange(viewportHeight) {
@@ -36,6 +37,7 @@ function getInputHeightRange(viewportHeight) {
 
 export default function ComposeScreen({ navigation }) {
   const { t } = useTranslation('feed');
+  const styles = useStyles();
   const { firm } = useCurrentUser().data;
   const isOnline = useIsOnline();
   const [inputHeightRange, setInputHeightRange] = useState();
@@ -104,6 +106,8 @@ export default function ComposeScreen({ navigation }) {
           onSelect={form.setTag}
         />
         <TextField
+          // Remounting drops the focus when the field is disabled, and restores it after.
+          key={canPublish}
           label={t('compose.textLabel')}
           placeholder={t('compose.placeholder')}
           value={form.text}
@@ -114,7 +118,11 @@ export default function ComposeScreen({ navigation }) {
           editable={canPublish}
           autoFocus={canPublish}
           multiline
-          inputStyle={inputHeightRange}
+          inputStyle={[
+            styles.input,
+            !canPublish && styles.disabledInput,
+            inputHeightRange,
+          ]}
         />
         <Notice text={t('tradeNotice')} />
       </ScrollView>
@@ -122,6 +130,9 @@ export default function ComposeScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md },
-});
+  // A margin, because scrolled text would run through padding into the label.
+  input: { marginTop: spacing.lg, paddingTop: 0 },
+  disabledInput: { color: colors.textHint },
+}));

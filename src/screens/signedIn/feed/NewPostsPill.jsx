@@ -37,8 +37,9 @@ export default function NewPostsPill({ count, hasMore, onPress }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  overlay: { position: 'absolute', top: 0, alignSelf: 'center' },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  // Overlaps the header's edge, which keeps the first author's name readable.
+  overlay: { position: 'absolute', top: -spacing.sm, alignSelf: 'center' },
+  target: { minHeight: sizes.touchTarget },
   pill: {
     minHeight: PILL_HEIGHT,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { hideToast } from '../../../components/ToastHost';
 import { useFailureToast } from '../../../hooks/useFailureToast';
@@ -36,6 +37,14 @@ export function useDraftForm({
     defaultValues: getFormValues(getDraft()),
   });
 
+  // The request that sent the draft may belong to a form that was closed since.
+  const hasDraft = useSelector(state => Boolean(selectDraft(state, draftId)));
+  useEffect(() => {
+    if (!hasDraft) {
+      reset(getFormValues());
+    }
+  }, [hasDraft, reset]);
+
   function saveDraft() {
     store.dispatch(draftChanged(draftId, getValues()));
   }
@@ -69,7 +78,6 @@ export function useDraftForm({
         idempotencyKey,
       });
       store.dispatch(draftSent({ draftId, idempotencyKey }));
-      reset(getFormValues(getDraft()));
       onSent(row);
     } catch (error) {
       showFailureToast(error, {

@@ -41,6 +41,9 @@ function NotificationRow({ notification, isFirst, isLast, onPress }) {
   const { type, title, body, read, createdAt } = notification;
   const timeAgo = useTimeAgo(createdAt);
   const [subject, suffix] = splitTitle(notification);
+  // A tile's own tint does not stand out from an unread row.
+  const unreadTileStyle =
+    type === 'comment' ? styles.highlightedTile : styles.plainTile;
 
   return (
     <CardRow
@@ -54,7 +57,7 @@ function NotificationRow({ notification, isFirst, isLast, onPress }) {
       <IconTile
         {...getTile(notification)}
         isRound
-        style={!read && type === 'comment' && styles.highlightedTile}
+        style={!read && unreadTileStyle}
       />
       <View style={styles.content}>
         <Typography>
@@ -83,6 +86,7 @@ export default memo(NotificationRow);
 const useStyles = createThemedStyles(colors => ({
   row: { alignItems: 'flex-start', paddingVertical: spacing.lg },
   highlightedTile: { backgroundColor: colors.brandHighlight },
+  plainTile: { backgroundColor: colors.card },
   content: { flex: 1, gap: spacing.xs },
   dot: {
     width: spacing.sm,

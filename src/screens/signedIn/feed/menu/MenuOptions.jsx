@@ -73,6 +73,7 @@ export default function MenuOptions({
           icon="cloud-offline-outline"
           title={t('common:offline')}
           message={t('menu.offline')}
+          style={styles.banner}
         />
       )}
     </>
@@ -80,5 +81,6 @@ export default function MenuOptions({
 }
 
 const styles = StyleSheet.create({
+  banner: { marginTop: spacing.sm },
   option: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm },
 });
