@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, literal, select
+from sqlalchemy import ColumnElement, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,7 +13,7 @@ from dawakosh.core.events import EventType, publish_event
 from dawakosh.feed.models import Comment, Post, PostTag
 from dawakosh.firms.models import Firm
 from dawakosh.firms.service import build_block_condition
-from dawakosh.notifications.models import IS_UNREAD_FEED_NOTICE, Notification, NotificationType
+from dawakosh.notifications.models import FeedSubscriber, Notification, NotificationType
 
 SUBJECT_BY_TAG = {
     PostTag.STOCK: "New stock",
@@ -53,10 +53,12 @@ async def notify_city(session: AsyncSession, post_id: UUID) -> None:
         return
 
     post, city_name = row
-    has_unread_notice = exists().where(Notification.user_id == Firm.owner_id, IS_UNREAD_FEED_NOTICE)
+    subscriber_ids = select(FeedSubscriber.user_id).where(
+        FeedSubscriber.city_id == post.city_id, ~FeedSubscriber.has_unread_notice
+    )
     recipient_id = await _insert_notifications(
         session,
-        (Firm.city_id == post.city_id) & User.notify_feed & ~has_unread_notice,
+        User.id.in_(subscriber_ids) & User.notify_feed,
         notification_type=NotificationType.FEED,
         title=f"{SUBJECT_BY_TAG[post.tag]} in {city_name}",
         post_id=post.id,

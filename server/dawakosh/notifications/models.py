@@ -2,13 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, false, text
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dawakosh.core.database import Base, UuidPrimaryKey
-
-# SQL text, because a prepared statement with a bound type cannot use the partial index.
-IS_UNREAD_FEED_NOTICE = text("notifications.type = 'feed' AND NOT notifications.read")
 
 
 class NotificationType(StrEnum):
@@ -26,7 +23,7 @@ class Notification(Base):
             "uq_notifications_unread_feed_notice",
             "user_id",
             unique=True,
-            postgresql_where=IS_UNREAD_FEED_NOTICE,
+            postgresql_where="type = 'feed' AND NOT read",
         ),
     )
 
@@ -37,7 +34,7 @@ class Notification(Base):
         ForeignKey("firms.id", ondelete="CASCADE"), index=True
     )
     type: Mapped[NotificationType]
-    # These two are no foreign keys, because a notification outlives its post and comment.
+    # These two have no foreign key, because a notification outlives its post and comment.
     target_id: Mapped[UUID]
     comment_id: Mapped[UUID | None]
     title: Mapped[str]
@@ -45,6 +42,22 @@ class Notification(Base):
     body: Mapped[str | None]
     read: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]
+
+
+class FeedSubscriber(Base):
+    """Lets a fan-out read only the members without an unread feed notice, not the whole city.
+
+    Triggers on `firms` and `notifications` write every row: see migration 0007.
+    """
+
+    __tablename__ = "feed_subscribers"
+    __table_args__ = (Index(None, "city_id", postgresql_where="NOT has_unread_notice"),)
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    city_id: Mapped[UUID]
+    has_unread_notice: Mapped[bool]
 
 
 class DeviceToken(Base):

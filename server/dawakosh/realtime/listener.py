@@ -38,7 +38,7 @@ async def _listen_for_events(database_url: str, hub: EventHub) -> None:
         autocommit=True,
         application_name=APPLICATION_NAME,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        # The connection sends nothing, so only TCP keepalives detect a host that has vanished.
+        # The connection sends nothing, so only TCP keepalives detect an unreachable host.
         keepalives_idle=KEEPALIVE_INTERVAL_SECONDS,
         keepalives_interval=KEEPALIVE_INTERVAL_SECONDS,
         keepalives_count=KEEPALIVE_PROBE_COUNT,

@@ -1,4 +1,4 @@
-"""One socket's life, from its first message to the exception that ends it."""
+"""Authenticates one socket and sends it events, until an exception states why it must close."""
 
 import asyncio
 from dataclasses import dataclass

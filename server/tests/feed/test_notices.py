@@ -16,6 +16,7 @@ from tests.factories.feed import (
     send_comment,
     send_post,
 )
+from tests.firms.profile_requests import edit_firm
 
 
 async def save_prefs(client, account, **prefs):
@@ -125,6 +126,27 @@ async def test_unread_notice_of_blocked_firm_does_not_stop_the_next(
     await send_post(client, await create_member(session), text="Second")
 
     assert get_item_values(await fetch_notifications(client, member), "body") == ["Second"]
+
+
+async def test_unread_notice_of_deleted_account_does_not_stop_the_next(
+    client, session, member, author
+):
+    await send_post(client, author, text="First")
+    await client.delete("/me", headers=author.headers)
+
+    await send_post(client, await create_member(session), text="Second")
+
+    assert get_item_values(await fetch_notifications(client, member), "body") == ["Second"]
+
+
+async def test_feed_notices_follow_firm_to_new_city(client, session, member, author):
+    nashik_member = await create_member(session, city="Nashik")
+    await edit_firm(client, member, cityId=str(nashik_member.firm.city_id))
+
+    await send_post(client, author, text="Pune")
+    await send_post(client, nashik_member, text="Nashik")
+
+    assert get_item_values(await fetch_notifications(client, member), "body") == ["Nashik"]
 
 
 async def test_concurrent_fan_outs_give_each_member_one_notice(session, database_url):
