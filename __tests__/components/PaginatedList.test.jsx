@@ -1,10 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { createFakeNetwork } from '../../dev/fakes/device';
 import PaginatedList from '../../src/components/PaginatedList';
+import { ServicesContext } from '../../src/hooks/useServices';
 import '../../src/i18n';
 
 jest.useFakeTimers();
+
+const SERVICES = { network: createFakeNetwork() };
 
 function List(queryState) {
   const query = {
@@ -14,11 +18,13 @@ function List(queryState) {
     ...queryState,
   };
   return (
-    <PaginatedList
-      query={query}
-      renderItem={({ item }) => <Text>{item.id}</Text>}
-      footer={<Text>End</Text>}
-    />
+    <ServicesContext value={SERVICES}>
+      <PaginatedList
+        query={query}
+        renderItem={({ item }) => <Text>{item.id}</Text>}
+        footer={<Text>End</Text>}
+      />
+    </ServicesContext>
   );
 }
 

@@ -5,7 +5,10 @@ import { createQueryWrapper } from '../support/createQueryWrapper';
 
 jest.useFakeTimers();
 
-/** Enters each of `texts`, `pauseMs` apart, and returns the texts that were requested. */
+/**
+ * Enters each of `texts`, `pauseMs` apart, and returns the texts that were
+ * requested.
+ */
 async function typeTexts(texts, pauseMs) {
   const { wrapper, httpClient } = createQueryWrapper();
   httpClient.get.mockReturnValue(new Promise(() => {}));

@@ -3,7 +3,10 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createFakeNetwork } from '../../dev/fakes/device';
 import { ServicesContext } from '../../src/hooks/useServices';
 
-/** The providers that a query hook needs, with a mock in place of the HTTP client. */
+/**
+ * The providers that a query hook needs, with a mock in place of the HTTP
+ * client.
+ */
 export function createQueryWrapper() {
   const httpClient = { get: jest.fn() };
   const services = { httpClient, network: createFakeNetwork() };

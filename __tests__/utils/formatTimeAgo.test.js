@@ -1,4 +1,5 @@
 import { sub } from 'date-fns/sub';
+
 import { formatDaysAgo, formatTimeAgo } from '../../src/utils/formatTimeAgo';
 
 const NOW = new Date(2027, 0, 15, 10, 0);

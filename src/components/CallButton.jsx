@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useServices } from '../hooks/useServices';
 import ActionButton from './ActionButton';
 import CopyNumberSheet from './CopyNumberSheet';
 import { showToast } from './ToastHost';
 
-/** Opens the system dialer with `phone`, or offers to copy it on a device without telephony. */
+/**
+ * Opens the system dialer with `phone`, or offers to copy it on a device
+ * without telephony.
+ */
 export default function CallButton({ name, phone, ...buttonProps }) {
   const { t } = useTranslation('common');
   const { dialer, clipboard } = useServices();

@@ -5,7 +5,10 @@ import Surface from './Surface';
 
 const MIN_ROW_HEIGHT = 52;
 
-/** One slice of a card, so that the rows of a virtualised list appear to share it. */
+/**
+ * One slice of a card, so that the rows of a virtualised list appear to share
+ * it.
+ */
 export default function CardRow({
   isFirst = false,
   isLast = false,

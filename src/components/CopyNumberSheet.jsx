@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { createThemedStyles } from '../styles/theme';
 import { radius, spacing } from '../styles/tokens';
 import { formatPhone } from '../utils/formatPhone';

@@ -28,7 +28,9 @@ function getLabelColor({ error, isFocused, isLabelRaised }) {
   return isLabelRaised ? 'textSupporting' : 'textHint';
 }
 
-/** The outline, floating label and message that TextField and SelectField share. */
+/**
+ * The outline, floating label and message that TextField and SelectField share.
+ */
 export default function FieldFrame({
   label,
   isLabelRaised,

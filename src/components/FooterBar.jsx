@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../styles/theme';
 import { shadows, spacing } from '../styles/tokens';
 
-/** Pinned actions for the `footer` of a Screen. `isRow` gives its children equal widths. */
+/**
+ * Pinned actions for the `footer` of a Screen. `isRow` gives its children equal
+ * widths.
+ */
 export default function FooterBar({
   notice,
   isRow = false,

@@ -5,7 +5,9 @@ import CardRow from './CardRow';
 import Icon from './Icon';
 import Typography from './Typography';
 
-/** A pressable item ends in a chevron, unless `trailing` replaces it or is null. */
+/**
+ * A pressable item ends in a chevron, unless `trailing` replaces it or is null.
+ */
 export default function ListItem({
   title,
   subtitle,

@@ -1,15 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useConnectionRetry } from '../hooks/useConnectionRetry';
 import { useThemeColors } from '../styles/theme';
 import { sizes, spacing } from '../styles/tokens';
 import TextButton from './TextButton';
 import Typography from './Typography';
 
-/** The end of a list whose paginated `query` has a further page: loading, failed or offline. */
+/**
+ * The end of a list whose paginated `query` has a further page: loading, failed
+ * or offline.
+ */
 export default function NextPageStatus({ query, skeleton }) {
   const { t } = useTranslation('common');
   const colors = useThemeColors();
+  const retryConnection = useConnectionRetry(query.fetchNextPage);
 
   if (query.isPaused || (query.isError && !query.isFetching)) {
     return (
@@ -17,10 +22,7 @@ export default function NextPageStatus({ query, skeleton }) {
         <Typography color="textSupporting">
           {t('loadError.nextPage')}
         </Typography>
-        <TextButton
-          label={t('loadError.action')}
-          onPress={() => query.fetchNextPage()}
-        />
+        <TextButton label={t('loadError.action')} onPress={retryConnection} />
       </View>
     );
   }

@@ -1,7 +1,10 @@
 import LoadErrorView from './LoadErrorView';
 import SkeletonRows from './SkeletonRows';
 
-/** Stands in for the content of a TanStack query that has no data: offline, failed or loading. */
+/**
+ * Stands in for the content of a TanStack query that has no data: offline,
+ * failed or loading.
+ */
 export default function QueryFallback({ query, skeleton = <SkeletonRows /> }) {
   if (query.isPaused || query.isError) {
     return (

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useContext } from 'react';
+import { useContext } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,10 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsDarkScheme, useThemeColors } from '../styles/theme';
 import { spacing } from '../styles/tokens';
+import Divider from './Divider';
 import ToastHost from './ToastHost';
-
-// A toast goes to the host that rendered last, which must be an open sheet's.
-const MemoizedToastHost = memo(ToastHost);
 
 /**
  * The frame of every route: status bar, keyboard avoidance, bottom inset and toasts.
@@ -54,6 +52,7 @@ export default function Screen({
         />
       )}
       {header}
+      {header && background === 'canvas' && <Divider />}
       <View style={styles.fill}>
         {isScrollable ? (
           <ScrollView
@@ -66,7 +65,7 @@ export default function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {isFocused && <MemoizedToastHost />}
+        {isFocused && <ToastHost />}
       </View>
       {footer}
       <View style={{ height: bottomInset, backgroundColor: footerColor }} />

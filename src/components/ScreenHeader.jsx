@@ -9,7 +9,10 @@ import Typography from './Typography';
 
 const BACK_ICONS = { back: 'chevron-back', close: 'close' };
 
-/** `children` fill a row under the title. `isInverse` is for the camera background. */
+/**
+ * `children` fill a row under the title. `isInverse` is for the camera
+ * background.
+ */
 export default function ScreenHeader({
   title,
   onBack,

@@ -8,7 +8,9 @@ import { MAX_SEARCH_LENGTH } from '../utils/searchText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-/** `emptyAction` takes the position of the clear button while `value` is empty. */
+/**
+ * `emptyAction` takes the position of the clear button while `value` is empty.
+ */
 export default function SearchBar({
   value,
   onChangeText,

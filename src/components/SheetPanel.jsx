@@ -11,7 +11,10 @@ import Typography from './Typography';
 
 const TALL_HEIGHT_RATIO = 0.8;
 
-/** The visible part of a ModalSheet. With `isTall`, `children` bring their own scrolling and padding. */
+/**
+ * The visible part of a ModalSheet. With `isTall`, `children` bring their own
+ * scrolling and padding.
+ */
 export default function SheetPanel({
   title,
   subtitle,
@@ -44,7 +47,7 @@ export default function SheetPanel({
         <View {...dragHandlers}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <View style={styles.fill}>
+            <View style={styles.title}>
               <Typography role="heading" variant="title">
                 {title}
               </Typography>
@@ -99,9 +102,15 @@ const useStyles = createThemedStyles(colors => ({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  title: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
     paddingVertical: spacing.sm,
   },
   fill: { flex: 1 },

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import Banner from './Banner';
 
-/** Explains a pending or rejected licence, and renders nothing for a verified firm. */
+/**
+ * Explains a pending or rejected licence, and renders nothing for a verified
+ * firm.
+ */
 export default function VerificationBanner({
   firm,
   onEdit,

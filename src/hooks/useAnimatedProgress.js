@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 
-/** Returns an Animated.Value that eases to `toValue` whenever `toValue` changes. */
+/**
+ * Returns an Animated.Value that eases to `toValue` whenever `toValue` changes.
+ */
 export function useAnimatedProgress(
   toValue,
   { duration, initialValue = toValue },

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { fetchCompany } from '../api/companies';
 import { queryKeys } from './queryKeys';
 import { useHttpClient } from './useHttpClient';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { showToast } from '../components/ToastHost';
 import { useServices } from './useServices';
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { fetchFirm } from '../api/firms';
 import { queryKeys } from './queryKeys';
 import { useHttpClient } from './useHttpClient';

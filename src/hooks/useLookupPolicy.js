@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { queryKeys } from './queryKeys';
 import { useCurrentUser } from './useCurrentUser';
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { fetchMedicine } from '../api/medicines';
 import { queryKeys } from './queryKeys';
 import { useHttpClient } from './useHttpClient';

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { searchMedicines } from '../api/medicines';
 import { isSearchable, normalizeSearchText } from '../utils/searchText';
 import { queryKeys } from './queryKeys';

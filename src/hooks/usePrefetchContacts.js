@@ -5,7 +5,10 @@ import { useMedicineStockists } from './useStockists';
 
 const PREFETCH_OPTIONS = { notifyOnChangeProps: [], refetchOnReconnect: false };
 
-/** Caches the stockists and the company of `medicine`, so that a later call works offline. */
+/**
+ * Caches the stockists and the company of `medicine`, so that a later call
+ * works offline.
+ */
 export function usePrefetchContacts(medicine) {
   const city = useOwnCity();
   const canPrefetchStockists = useCanPrefetchStockists();

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+
 import { selectSavedResults } from '../utils/selectSavedResults';
 import { queryKeys } from './queryKeys';
 

@@ -8,10 +8,12 @@ import {
 } from './useAnimatedProgress';
 import { useReducedMotion } from './useReducedMotion';
 
-const DRAG_START_DISTANCE = 8;
 const DISMISS_DISTANCE = 80;
 
-/** Slides a sheet in on mount, and calls `onDismiss` when it is dragged down far enough. */
+/**
+ * Slides a sheet in on mount, and calls `onDismiss` when it is dragged down far
+ * enough.
+ */
 export function useSheetMotion(onDismiss) {
   const { height: windowHeight } = useWindowDimensions();
   const entryDistance = useReducedMotion() ? 0 : windowHeight / 2;
@@ -32,7 +34,6 @@ export function useSheetMotion(onDismiss) {
 
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
-      onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
       onPanResponderMove: (_event, { dy }) =>
         dragOffset.setValue(Math.max(0, dy)),
       onPanResponderRelease: (_event, { dy }) =>

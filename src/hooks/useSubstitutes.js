@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+
 import { fetchSubstitutes } from '../api/medicines';
 import { queryKeys } from './queryKeys';
 import { useHttpClient } from './useHttpClient';
@@ -19,7 +20,9 @@ export function useSubstitutes(medicineId, filter, options) {
   });
 }
 
-/** The detail response holds the first page, so only later pages are requested. */
+/**
+ * The detail response holds the first page, so only later pages are requested.
+ */
 export function useSameFormSubstitutes({ id, substitutes: firstPage }) {
   const queryClient = useQueryClient();
   const initialData = useMemo(

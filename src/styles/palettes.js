@@ -82,7 +82,10 @@ export const tones = {
   neutral: { foreground: 'textSupporting', background: 'divider' },
 };
 
-/** The logo and illustrations bring their own backdrop, so both schemes share these. */
+/**
+ * The logo and illustrations bring their own backdrop, so both schemes share
+ * these.
+ */
 export const artworkColors = {
   outline: '#2B2B2B',
   white: '#FFFFFF',

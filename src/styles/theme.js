@@ -10,7 +10,10 @@ export function useThemeColors() {
   return useIsDarkScheme() ? darkColors : lightColors;
 }
 
-/** Builds one style sheet per colour scheme and returns a hook that selects the current one. */
+/**
+ * Builds one style sheet per colour scheme and returns a hook that selects the
+ * current one.
+ */
 export function createThemedStyles(buildStyles) {
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));

@@ -71,7 +71,9 @@ export const textVariants = {
   display: createTextStyle(28, 36, fonts.black),
 };
 
-/** For a TextInput inside a container that draws the outline and the focus ring. */
+/**
+ * For a TextInput inside a container that draws the outline and the focus ring.
+ */
 export const baseInputStyle = {
   ...textVariants.prose,
   // A line height pushes single-line input text off centre on iOS.

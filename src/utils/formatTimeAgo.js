@@ -9,7 +9,10 @@ const HOURS_PER_DAY = 24;
 const DAYS_PER_MONTH = 30;
 const DAYS_PER_YEAR = 365;
 
-/** An age in calendar days for use inside a sentence: "today", "2 days ago", "3 months ago". */
+/**
+ * An age in calendar days for use inside a sentence: "today", "2 days ago", "3
+ * months ago".
+ */
 export function formatDaysAgo(timestamp, now = Date.now()) {
   const dayCount = countCalendarDaysSince(timestamp, now);
   if (dayCount === 0) {
@@ -31,7 +34,10 @@ export function formatDaysAgo(timestamp, now = Date.now()) {
   });
 }
 
-/** An age that stands alone. A future `timestamp` (a slow device clock) gives "Just now". */
+/**
+ * An age that stands alone. A future `timestamp` (a slow device clock) gives
+ * "Just now".
+ */
 export function formatTimeAgo(timestamp, now = Date.now()) {
   const minuteCount = differenceInMinutes(now, timestamp);
   const hourCount = differenceInHours(now, timestamp);

@@ -4,7 +4,10 @@ export const MAX_SEARCH_LENGTH = 100;
 // Letters and numbers are separate tokens, so "dolo650" reads as "dolo 650".
 const TOKEN_PATTERN = /[a-z]+|\d+(?:\.\d+)?/gi;
 
-/** Collapses whitespace and applies the server's limit, which counts code points. */
+/**
+ * Collapses whitespace and applies the server's limit, which counts code
+ * points.
+ */
 export function normalizeSearchText(text) {
   const characters = Array.from(text.trim().replace(/\s+/g, ' '));
   return characters.slice(0, MAX_SEARCH_LENGTH).join('').trim();

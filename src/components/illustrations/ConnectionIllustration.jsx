@@ -17,7 +17,6 @@ export default function ConnectionIllustration(props) {
         strokeWidth={3}
       />
       <Circle cx={98} cy={86} r={4} fill={brand} />
-      <Path d="M78 108v6M94 108v14M110 108v6" strokeDasharray="1 6" />
       <Circle cx={140} cy={100} r={17} fill={brand} />
       <Path d="M140 91v10M140 108v.5" strokeWidth={3.5} />
     </IllustrationFrame>

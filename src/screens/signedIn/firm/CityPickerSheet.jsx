@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import EmptyListView from '../../../components/EmptyListView';
 import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import ActionButton from '../../../components/ActionButton';
 import Banner from '../../../components/Banner';
 import ConfirmSheet from '../../../components/ConfirmSheet';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import ActionButton from '../../../components/ActionButton';
 import CallButton from '../../../components/CallButton';
 import EmptyListView from '../../../components/EmptyListView';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
 import ActionButton from '../../../components/ActionButton';
 
 /** `city` selects the company's stockists, and defaults to the user's. */

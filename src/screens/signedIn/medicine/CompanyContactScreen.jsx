@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import IconTile from '../../../components/IconTile';
 import ListItem from '../../../components/ListItem';
 import QueryFallback from '../../../components/QueryFallback';
@@ -12,7 +13,10 @@ import { useCompanyStockists } from '../../../hooks/useStockists';
 import CompanyContacts from './CompanyContacts';
 import StockistList from './StockistList';
 
-/** Route params: `companyId`, `medicineName`, and an optional `city` that replaces the user's. */
+/**
+ * Route params: `companyId`, `medicineName`, and an optional `city` that
+ * replaces the user's.
+ */
 export default function CompanyContactScreen({ navigation, route }) {
   const { t } = useTranslation('medicine');
   const ownCity = useOwnCity();

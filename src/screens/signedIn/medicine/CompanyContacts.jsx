@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import CallButton from '../../../components/CallButton';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';

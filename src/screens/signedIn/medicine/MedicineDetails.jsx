@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
+
 import FadeInView from '../../../components/FadeInView';
 import { useOwnCity } from '../../../hooks/useOwnCity';
 import { usePrefetchContacts } from '../../../hooks/usePrefetchContacts';
@@ -32,8 +33,6 @@ export default function MedicineDetails({ medicine, onOpenSubstitute }) {
   const sameFormSection = {
     key: 'sameForm',
     data: sameFormQuery.items,
-    // Only this group shows savings: another form or release type is no like-for-like price.
-    originalPrice: medicine.unitPrice,
     header: <SameFormHeader medicine={medicine} />,
     footer: <ShowMoreButton query={sameFormQuery} />,
   };
@@ -62,7 +61,8 @@ export default function MedicineDetails({ medicine, onOpenSubstitute }) {
         renderItem={({ item, index, section }) => (
           <SubstituteRow
             substitute={item}
-            originalPrice={section.originalPrice}
+            originalPrice={medicine.unitPrice}
+            isOtherForm={section.key === 'otherForms'}
             cityName={city.name}
             isFirst={index === 0}
             isLast={index === section.data.length - 1}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import Card from '../../../components/Card';
 import Skeleton from '../../../components/Skeleton';
 import SkeletonRows from '../../../components/SkeletonRows';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import Badge from '../../../components/Badge';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
@@ -21,7 +22,11 @@ export default function MedicineSummary({ medicine }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <DosageFormTile form={medicine.form} size={sizes.tileLarge} />
+        <DosageFormTile
+          form={medicine.form}
+          size={sizes.tileLarge}
+          style={styles.tile}
+        />
         <View style={styles.fill}>
           <Typography
             role="heading"
@@ -43,7 +48,10 @@ export default function MedicineSummary({ medicine }) {
         />
       )}
       <PricePanel medicine={medicine} />
-      <DetailRow label={t('composition')} value={medicine.composition} />
+      <DetailRow
+        label={t('composition')}
+        value={medicine.composition.replaceAll(' + ', '\n+ ')}
+      />
       <Divider />
       <DetailRow label={t('pack')} value={capitalizeText(medicine.pack)} />
       {schedule && (
@@ -68,5 +76,6 @@ export default function MedicineSummary({ medicine }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tile: { alignSelf: 'flex-start' },
   fill: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import EmptyListView from '../../../components/EmptyListView';
 import NoStockistsIllustration from '../../../components/illustrations/NoStockistsIllustration';
 import NextPageStatus from '../../../components/NextPageStatus';
@@ -10,7 +11,10 @@ import SectionHeader from '../../../components/SectionHeader';
 import { useSubstitutes } from '../../../hooks/useSubstitutes';
 import SubstituteRow from './SubstituteRow';
 
-/** Says that `city` has no stockist of the medicine, and offers the substitutes stocked there. */
+/**
+ * Says that `city` has no stockist of the medicine, and offers the substitutes
+ * stocked there.
+ */
 export default function NoStockistsView({ medicineId, city, onRefresh }) {
   const { t } = useTranslation('medicine');
   const navigation = useNavigation();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import Icon from '../../../components/Icon';
 import ListItem from '../../../components/ListItem';
 import { spacing } from '../../../styles/tokens';

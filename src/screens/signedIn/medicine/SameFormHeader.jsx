@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import Banner from '../../../components/Banner';
 import IconTile from '../../../components/IconTile';
 import ListItem from '../../../components/ListItem';
@@ -7,7 +8,10 @@ import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../styles/tokens';
 import { formatCount } from '../../../utils/formatCount';
 
-/** The heading of the first substitute group, or the reason why that group is empty. */
+/**
+ * The heading of the first substitute group, or the reason why that group is
+ * empty.
+ */
 export default function SameFormHeader({ medicine }) {
   const { t } = useTranslation('medicine');
   const count = medicine.substituteCount;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import Badge from '../../../components/Badge';
 import { calculateSavingPercent } from '../../../utils/calculateSavingPercent';
 import { formatCount } from '../../../utils/formatCount';

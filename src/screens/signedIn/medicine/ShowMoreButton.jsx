@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import ActionButton from '../../../components/ActionButton';
 import NextPageStatus from '../../../components/NextPageStatus';
 import { spacing } from '../../../styles/tokens';
 
-/** Loads the next page of a paginated `query`, and shows its progress or failure. */
+/**
+ * Loads the next page of a paginated `query`, and shows its progress or
+ * failure.
+ */
 export default function ShowMoreButton({ query }) {
   const { t } = useTranslation('medicine');
 

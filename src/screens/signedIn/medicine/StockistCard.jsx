@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import CallButton from '../../../components/CallButton';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import Chip from '../../../components/Chip';
 import DosageFormTile from '../../../components/DosageFormTile';
 import Skeleton from '../../../components/Skeleton';

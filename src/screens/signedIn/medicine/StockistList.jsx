@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import Notice from '../../../components/Notice';
 import PaginatedList from '../../../components/PaginatedList';
 import StockistCard from './StockistCard';

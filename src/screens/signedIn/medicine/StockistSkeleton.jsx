@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import Card from '../../../components/Card';
 import Skeleton from '../../../components/Skeleton';
 import { radius, sizes, spacing } from '../../../styles/tokens';

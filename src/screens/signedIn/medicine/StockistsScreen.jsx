@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import ActionButton from '../../../components/ActionButton';
 import FooterBar from '../../../components/FooterBar';
 import SavedDataBar from '../../../components/SavedDataBar';
@@ -18,7 +19,9 @@ import NoStockistsView from './NoStockistsView';
 import StockistFilterBar from './StockistFilterBar';
 import StockistList from './StockistList';
 
-/** Route params: `medicineId`, and an optional `city` that replaces the user's. */
+/**
+ * Route params: `medicineId`, and an optional `city` that replaces the user's.
+ */
 export default function StockistsScreen({ navigation, route }) {
   const { t } = useTranslation('medicine');
   const { medicineId } = route.params;

@@ -1,21 +1,28 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import Badge from '../../../components/Badge';
 import CardRow from '../../../components/CardRow';
 import Icon from '../../../components/Icon';
 import Typography from '../../../components/Typography';
 import { sizes, spacing } from '../../../styles/tokens';
+import { capitalizeText } from '../../../utils/capitalizeText';
 import { formatCount } from '../../../utils/formatCount';
 import { formatPack } from '../../../utils/formatPack';
 import { formatRupees } from '../../../utils/formatRupees';
 import { joinDetails } from '../../../utils/joinDetails';
 import SavingBadge from './SavingBadge';
 
-/** `originalPrice` is the unit price to compare with; without it the row shows no saving. */
+/**
+ * `originalPrice` is the unit price to compare with. Another form or release
+ * type has no comparable price, so its row names the form instead of a saving.
+ */
 function SubstituteRow({
   substitute,
   originalPrice,
   cityName,
+  isOtherForm = false,
   hasChevron = false,
   isFirst,
   isLast,
@@ -33,16 +40,10 @@ function SubstituteRow({
     >
       <View style={styles.details}>
         <View style={styles.line}>
-          <View style={styles.title}>
-            <Typography variant="prose" weight="bold" style={styles.name}>
-              {substitute.name}
-            </Typography>
-            <SavingBadge
-              originalPrice={originalPrice}
-              substitutePrice={unitPrice}
-            />
-          </View>
-          <Typography variant="prose" weight="black">
+          <Typography variant="label" style={styles.fill}>
+            {substitute.name}
+          </Typography>
+          <Typography variant="label" weight="black">
             {formatRupees(substitute.mrpPaise)}
           </Typography>
         </View>
@@ -63,17 +64,32 @@ function SubstituteRow({
             </Typography>
           )}
         </View>
-        <Typography
-          variant="caption"
-          weight={isStocked ? 'bold' : 'regular'}
-          color={isStocked ? 'positive' : 'textHint'}
-        >
-          {t('stockists.count', {
-            count: stockistCount,
-            formattedCount: formatCount(stockistCount),
-            city: cityName,
-          })}
-        </Typography>
+        <View style={styles.statusLine}>
+          <Typography
+            variant="caption"
+            weight={isStocked ? 'bold' : 'regular'}
+            color={isStocked ? 'positive' : 'textHint'}
+          >
+            {t('stockists.count', {
+              count: stockistCount,
+              formattedCount: formatCount(stockistCount),
+              city: cityName,
+            })}
+          </Typography>
+          {isOtherForm ? (
+            <Badge
+              label={
+                capitalizeText(substitute.form) || t('substitutes.unknownForm')
+              }
+              tone="info"
+            />
+          ) : (
+            <SavingBadge
+              originalPrice={originalPrice}
+              substitutePrice={unitPrice}
+            />
+          )}
+        </View>
       </View>
       {hasChevron && (
         <Icon
@@ -91,14 +107,12 @@ export default memo(SubstituteRow);
 const styles = StyleSheet.create({
   details: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  title: {
-    flex: 1,
+  statusLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
   },
-  name: { flexShrink: 1 },
   fill: { flex: 1 },
 });

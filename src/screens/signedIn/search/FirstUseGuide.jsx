@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import IconTile from '../../../components/IconTile';
 import ListItem from '../../../components/ListItem';
 import SectionHeader from '../../../components/SectionHeader';

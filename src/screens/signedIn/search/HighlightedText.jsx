@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+
 import Typography from '../../../components/Typography';
 import { createThemedStyles } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
 import ListItem from '../../../components/ListItem';
 import SectionHeader from '../../../components/SectionHeader';
 import TextButton from '../../../components/TextButton';
@@ -15,6 +17,7 @@ export default function RecentSearches({ searchTexts, onSelect, onClear }) {
             label={t('common:clear')}
             aria-label={t('recent.clear')}
             onPress={onClear}
+            style={styles.clearButton}
           />
         }
       />
@@ -31,3 +34,7 @@ export default function RecentSearches({ searchTexts, onSelect, onClear }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  clearButton: { justifyContent: 'flex-end' },
+});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
+
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../styles/tokens';
 import ResultRow from './ResultRow';

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import CardRow from '../../../components/CardRow';
 import DosageFormTile from '../../../components/DosageFormTile';
 import Typography from '../../../components/Typography';
@@ -11,11 +12,16 @@ import { formatRupees } from '../../../utils/formatRupees';
 import { matchesSearchText } from '../../../utils/searchText';
 import HighlightedText from './HighlightedText';
 
+// A longer list of strengths reads better beside its salts, on the next line.
+const MAX_STRENGTH_LENGTH = 26;
+
+function formatStrengthAndForm({ strength, form }) {
+  const visibleStrength = strength.length > MAX_STRENGTH_LENGTH ? '' : strength;
+  return capitalizeText(`${visibleStrength} ${form}`.trim());
+}
+
 function ResultRow({ medicine, searchText, isFirst, isLast, onPress }) {
   const { t } = useTranslation('medicine');
-  const strengthAndForm = capitalizeText(
-    `${medicine.strength} ${medicine.form}`.trim(),
-  );
   const isSaltMatch =
     !matchesSearchText(medicine.name, searchText) &&
     matchesSearchText(medicine.composition, searchText);
@@ -26,7 +32,7 @@ function ResultRow({ medicine, searchText, isFirst, isLast, onPress }) {
       isLast={isLast}
       onPress={() => onPress(medicine)}
     >
-      <DosageFormTile form={medicine.form} />
+      <DosageFormTile form={medicine.form} style={styles.tile} />
       <View style={styles.details}>
         <View style={styles.line}>
           <HighlightedText
@@ -43,7 +49,9 @@ function ResultRow({ medicine, searchText, isFirst, isLast, onPress }) {
           </Typography>
         </View>
         <View style={styles.line}>
-          <Typography style={styles.fill}>{strengthAndForm}</Typography>
+          <Typography style={styles.fill}>
+            {formatStrengthAndForm(medicine)}
+          </Typography>
           <Typography
             variant="caption"
             color="textSupporting"
@@ -69,6 +77,7 @@ function ResultRow({ medicine, searchText, isFirst, isLast, onPress }) {
 export default memo(ResultRow);
 
 const styles = StyleSheet.create({
+  tile: { alignSelf: 'flex-start', marginTop: spacing.xs },
   details: { flex: 1, gap: spacing.xs / 2 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   fill: { flex: 1, marginRight: spacing.xs },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import Banner from '../../../components/Banner';
 import LoadErrorView from '../../../components/LoadErrorView';
 import Notice from '../../../components/Notice';

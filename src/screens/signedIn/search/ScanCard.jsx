@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+
 import Icon from '../../../components/Icon';
 import Tile from '../../../components/Tile';
 import Typography from '../../../components/Typography';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+
 import ActionButton from '../../../components/ActionButton';
 import EmptyListView from '../../../components/EmptyListView';
 import NoResultsIllustration from '../../../components/illustrations/NoResultsIllustration';

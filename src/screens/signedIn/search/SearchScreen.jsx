@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+
 import CityLabel from '../../../components/CityLabel';
 import IconButton from '../../../components/IconButton';
 import Logo from '../../../components/Logo';

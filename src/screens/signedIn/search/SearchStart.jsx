@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+
 import VerificationBanner from '../../../components/VerificationBanner';
 import {
   recentSearchesCleared,
