@@ -1,91 +1,80 @@
-"""Derives the search entries of a medicine."""
+"""Derives the texts under which a medicine is indexed."""
 
-from hashlib import blake2b
+from collections import defaultdict
+from collections.abc import Iterable
 from typing import NamedTuple
-from uuid import UUID
 
 from dawakosh.catalogue.dosage_forms import DESCRIPTIVE_WORDS
 from dawakosh.catalogue.name_parser import ParsedName, parse_medicine_name
-from dawakosh.search.keys import extract_brand, fold_ocr_confusions, join_tokens
+from dawakosh.search.keys import (
+    MIN_BRAND_LENGTH,
+    build_stored_variants,
+    extract_brand,
+    fold_ocr_confusions,
+    join_tokens,
+)
 from dawakosh.search.models import EntryKind
 
-# Shorter words are variants ("Plus", "Forte") rather than names that anybody searches for.
+# Shorter words are mostly variants ("Plus", "Forte") rather than names that anybody searches for.
 MIN_INNER_WORD_LENGTH = 6
 # No query is longer, and a B-tree cannot hold a key of any length.
 MAX_KEY_LENGTH = 100
 
 
-class IndexedMedicine(NamedTuple):
-    """The columns of `Medicine` that search depends on."""
+class EntryText(NamedTuple):
+    """The columns of an entry that need the parser. SQL derives the others."""
 
-    id: UUID
-    name: str
-    form: str
-    strength: str
-    composition: str
-    rank: int
-
-
-class Entry(NamedTuple):
-    """The columns of `SearchEntry`."""
-
-    medicine_id: UUID
-    kind: int
-    search_key: str
-    brand_key: str
     spelling: str
+    brand: str
     text: str
-    form: str
-    strength: str
-    rank: int
-    salt_group: int
-
-    @property
-    def brand(self) -> str:
-        return self.spelling[: len(self.brand_key)]
+    kind: int
+    medicine_id: str
 
 
-def build_name_entries(medicine: IndexedMedicine) -> list[Entry]:
+def build_name_entries(medicine_id: str, medicine_name: str) -> list[EntryText]:
     """Index the name, and also from a long second word on: "Human Mixtard" under "Mixtard"."""
-    name = parse_medicine_name(medicine.name)
-    entries = [_build_entry(medicine, EntryKind.NAME, medicine.name, name)]
-    second_word = name.words[1] if len(name.words) > 1 else ""
-    if len(second_word) >= MIN_INNER_WORD_LENGTH and second_word not in DESCRIPTIVE_WORDS:
-        text = second_word + medicine.name.lower().partition(second_word)[2]
+    name = parse_medicine_name(medicine_name)
+    entries = [_build_entry(medicine_id, EntryKind.NAME, medicine_name, name)]
+    if second_word := _find_searchable_second_word(name):
+        text = second_word + medicine_name.lower().rpartition(second_word)[2]
         entries.append(
-            _build_entry(medicine, EntryKind.INNER_WORD, text, parse_medicine_name(text))
+            _build_entry(medicine_id, EntryKind.INNER_WORD, text, parse_medicine_name(text))
         )
     return entries
 
 
-def build_salt_entries(medicine: IndexedMedicine, salt_names: list[str]) -> list[Entry]:
+def build_salt_entries(medicine_id: str, salt_names: list[str], strength: str) -> list[EntryText]:
     """Index the composition once per salt, with that salt first."""
     kind = EntryKind.SINGLE_SALT if len(salt_names) == 1 else EntryKind.COMBINED_SALT
     texts = [
-        " ".join([*salt_names[index:], *salt_names[:index], medicine.strength])
+        " ".join([*salt_names[index:], *salt_names[:index], strength])
         for index in range(len(salt_names))
     ]
-    entries = [_build_entry(medicine, kind, text, parse_medicine_name(text)) for text in texts]
-    return list({entry.search_key: entry for entry in entries}.values())
+    first_word, _, other_words = " ".join(salt_names).partition(" ")
+    if kind is EntryKind.SINGLE_SALT and len(other_words) >= MIN_INNER_WORD_LENGTH:
+        texts.append(f"{other_words} {first_word} {strength}")  # "Insulin Glargine".
+    entries = [_build_entry(medicine_id, kind, text, parse_medicine_name(text)) for text in texts]
+    return list({fold_ocr_confusions(entry.spelling): entry for entry in entries}.values())
 
 
-def _build_entry(medicine: IndexedMedicine, kind: EntryKind, text: str, name: ParsedName) -> Entry:
-    spelling = join_tokens(name)[:MAX_KEY_LENGTH]
-    search_key = fold_ocr_confusions(spelling)
-    return Entry(
-        medicine.id,
-        int(kind),
-        search_key,
-        search_key[: len(extract_brand(name))],
-        spelling,
-        text,
-        medicine.form,
-        medicine.strength,
-        medicine.rank,
-        _compute_salt_group(medicine),
-    )
+def group_brands_by_variant(brands: Iterable[str]) -> dict[str, str]:
+    """Map each deletion variant to the `brands` that have it, each preceded by a space."""
+    brands_by_variant: defaultdict[str, str] = defaultdict(str)
+    for brand in brands:
+        list_item = f" {brand}"
+        for variant in build_stored_variants(brand):
+            brands_by_variant[variant] += list_item
+    return brands_by_variant
 
 
-def _compute_salt_group(medicine: IndexedMedicine) -> int:
-    digest = blake2b(f"{medicine.composition}|{medicine.form}".encode(), digest_size=8).digest()
-    return int.from_bytes(digest, signed=True)
+def _find_searchable_second_word(name: ParsedName) -> str | None:
+    if len(name.words) < 2 or name.words[1] in DESCRIPTIVE_WORDS:
+        return None
+    first_word, second_word = name.words[:2]
+    is_main_word = len(second_word) > max(len(first_word), MIN_BRAND_LENGTH)  # "New Nise".
+    return second_word if is_main_word or len(second_word) >= MIN_INNER_WORD_LENGTH else None
+
+
+def _build_entry(medicine_id: str, kind: EntryKind, text: str, name: ParsedName) -> EntryText:
+    spelling, brand = join_tokens(name)[:MAX_KEY_LENGTH], extract_brand(name)[:MAX_KEY_LENGTH]
+    return EntryText(spelling, brand, text, kind, medicine_id)

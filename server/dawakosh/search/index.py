@@ -1,156 +1,154 @@
 """Keeps the search tables in step with the catalogue."""
 
-from collections import defaultdict
-from collections.abc import Iterable, Sequence
+import asyncio
+import json
+from collections.abc import Callable, Iterable, Sequence
+from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    BigInteger,
-    Text,
-    Uuid,
-    any_,
-    delete,
-    func,
-    literal,
-    select,
-    text,
-    true,
-)
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Result, TextClause, text
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.sql import ColumnElement
 
-from dawakosh.catalogue.models import Medicine
 from dawakosh.search.entries import (
-    Entry,
-    IndexedMedicine,
+    EntryText,
     build_name_entries,
     build_salt_entries,
+    group_brands_by_variant,
 )
-from dawakosh.search.keys import build_stored_variants
-from dawakosh.search.models import SALT_KINDS, BrandVariant, EntryKind, SearchBrand, SearchEntry
+from dawakosh.search.keys import OCR_CONFUSED_CHARACTERS, OCR_FOLDED_CHARACTERS
+from dawakosh.search.models import EntryKind
 
-MEDICINE_BATCH_SIZE = 10_000
+# A batch needs about 500 MB. Smaller batches are slower, because each rewrites shared variants.
+MEDICINE_BATCH_SIZE = 300_000
+MIN_MEDICINE_COUNT_TO_ANALYSE = 1000
 
-_MEDICINE_COLUMNS = [getattr(Medicine, field) for field in IndexedMedicine._fields]
-_COPY_ENTRIES = f"COPY {SearchEntry.__tablename__} ({', '.join(Entry._fields)}) FROM STDIN"
+# Salt entries are shared, so two writers must not rebuild them at once. Readers never wait.
+_LOCK_INDEX = text("SELECT pg_advisory_xact_lock(hashtext('search_entries'))")
+
+_DELETE_MEDICINE_ENTRIES = text("""
+    DELETE FROM search_entries
+    WHERE medicine_id IN (SELECT json_array_elements_text(:medicine_ids)::uuid)
+    RETURNING salt_group
+""")
+
+_SELECT_ACTIVE_NAMES = text("""
+    SELECT id::text, name FROM medicines
+    WHERE active AND id IN (SELECT json_array_elements_text(:medicine_ids)::uuid)
+""")
+
+_DELETE_SALT_ENTRIES = text(f"""
+    DELETE FROM search_entries
+    WHERE salt_group IN (SELECT json_array_elements_text(:salt_groups)::bigint)
+        AND kind IN ({EntryKind.SINGLE_SALT}, {EntryKind.COMBINED_SALT})
+""")
+
+_SELECT_BEST_GROUP_MEMBERS = text(f"""
+    SELECT id::text, salt_names, strength
+    FROM json_array_elements_text(:salt_groups) AS groups(salt_group)
+    JOIN medicines ON id = (
+        SELECT medicine_id FROM search_entries
+        WHERE salt_group = groups.salt_group::bigint AND kind = {EntryKind.NAME}
+        ORDER BY rank LIMIT 1
+    )
+""")
+
+# Rows go in in key order, which keeps a prefix's rows together and makes the B-trees cheap to fill.
+_INSERT_ENTRIES = text(f"""
+    WITH parsed AS (
+        SELECT json_array_elements_text(:medicine_id)::uuid AS medicine_id,
+            json_array_elements_text(:kind)::smallint AS kind,
+            json_array_elements_text(:spelling) COLLATE "C" AS spelling,
+            json_array_elements_text(:brand) AS brand,
+            json_array_elements_text(:text) AS text
+    ), inserted AS (
+        INSERT INTO search_entries (
+            search_key, brand_key, salt_group,
+            medicine_id, kind, spelling, text, form, strength, rank
+        )
+        SELECT translate(spelling, '{OCR_CONFUSED_CHARACTERS}', '{OCR_FOLDED_CHARACTERS}') AS key,
+            translate(brand, '{OCR_CONFUSED_CHARACTERS}', '{OCR_FOLDED_CHARACTERS}'),
+            hashtextextended(composition || '|' || form, 0),
+            medicine_id, kind, spelling, text, form, strength, rank
+        FROM parsed JOIN medicines ON id = medicine_id
+        ORDER BY key
+        RETURNING salt_group
+    )
+    SELECT DISTINCT salt_group FROM inserted
+""")
+
+_INSERT_NEW_BRANDS = text("""
+    INSERT INTO search_brands (brand) SELECT json_array_elements_text(:brands)
+    ON CONFLICT DO NOTHING
+    RETURNING brand
+""")
+
+_UPSERT_VARIANTS = text("""
+    INSERT INTO search_brand_variants AS stored (variant, brands)
+    SELECT json_array_elements_text(:variants) COLLATE "C" AS variant,
+        json_array_elements_text(:brands)
+    ORDER BY variant
+    ON CONFLICT (variant) DO UPDATE SET brands = stored.brands || excluded.brands
+""")
 
 
 async def index_medicines(session: AsyncSession, medicine_ids: Sequence[UUID]) -> None:
     """Re-index `medicine_ids` from their flushed rows, in the caller's transaction."""
-    # Salt entries are shared, so two writers must not rebuild them at once. Readers never wait.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("search_entries"))))
-    brands: set[str] = set()
+    await session.execute(_LOCK_INDEX)
     salt_groups: set[int] = set()
     for start in range(0, len(medicine_ids), MEDICINE_BATCH_SIZE):
-        batch_ids = literal(medicine_ids[start : start + MEDICINE_BATCH_SIZE], ARRAY(Uuid))
-        salt_groups.update(await _delete_entries(session, batch_ids))
-        for entry in await _add_name_entries(session, batch_ids):
-            brands.add(entry.brand)
-            salt_groups.add(entry.salt_group)
-    brands.update(entry.brand for entry in await _replace_salt_entries(session, salt_groups))
-    await _add_brand_variants(session, await _add_brands(session, brands))
-    if len(medicine_ids) >= MEDICINE_BATCH_SIZE:
+        batch_ids = medicine_ids[start : start + MEDICINE_BATCH_SIZE]
+        salt_groups |= await _replace_name_entries(session, batch_ids)
+    if len(medicine_ids) >= MIN_MEDICINE_COUNT_TO_ANALYSE:
         await session.execute(text("ANALYZE search_entries, search_brand_variants"))
+    await _replace_salt_entries(session, salt_groups)
 
 
-async def _delete_entries(
-    session: AsyncSession, medicine_ids: ColumnElement[Sequence[UUID]]
-) -> Iterable[int]:
-    """Delete the entries of `medicine_ids` and return their salt groups."""
-    return await session.scalars(
-        delete(SearchEntry)
-        .where(SearchEntry.medicine_id == any_(medicine_ids))
-        .returning(SearchEntry.salt_group)
-        .execution_options(synchronize_session=False)
-    )
+async def _replace_name_entries(session: AsyncSession, medicine_ids: Sequence[UUID]) -> set[int]:
+    """Return the salt groups that `medicine_ids` left or joined."""
+    hex_ids = [medicine_id.hex for medicine_id in medicine_ids]
+    old_groups = await _execute_with_arrays(session, _DELETE_MEDICINE_ENTRIES, medicine_ids=hex_ids)
+    names = await _execute_with_arrays(session, _SELECT_ACTIVE_NAMES, medicine_ids=hex_ids)
+    return {*old_groups.scalars(), *await _add_entries(session, build_name_entries, names)}
 
 
-async def _add_name_entries(
-    session: AsyncSession, medicine_ids: ColumnElement[Sequence[UUID]]
-) -> list[Entry]:
-    rows = await session.execute(
-        select(*_MEDICINE_COLUMNS).where(Medicine.id == any_(medicine_ids), Medicine.active)
-    )
-    return await _copy_entries(
-        session, (entry for row in rows for entry in build_name_entries(IndexedMedicine(*row)))
-    )
-
-
-async def _replace_salt_entries(session: AsyncSession, salt_groups: set[int]) -> list[Entry]:
+async def _replace_salt_entries(session: AsyncSession, salt_groups: set[int]) -> None:
     """Give the salt entries of each of `salt_groups` to its best-ranked active medicine."""
-    group_array = literal(list(salt_groups), ARRAY(BigInteger))
-    await session.execute(
-        delete(SearchEntry)
-        .where(SearchEntry.salt_group == any_(group_array), SearchEntry.kind.in_(SALT_KINDS))
-        .execution_options(synchronize_session=False)
+    await _execute_with_arrays(session, _DELETE_SALT_ENTRIES, salt_groups=salt_groups)
+    members = await _execute_with_arrays(
+        session, _SELECT_BEST_GROUP_MEMBERS, salt_groups=salt_groups
     )
-    groups = func.unnest(group_array).table_valued("salt_group").render_derived()
-    best_member = (
-        select(SearchEntry.medicine_id)
-        .where(SearchEntry.salt_group == groups.c.salt_group, SearchEntry.kind == EntryKind.NAME)
-        .order_by(SearchEntry.rank)
-        .limit(1)
-        .lateral()
+    await _add_entries(session, build_salt_entries, members)
+
+
+async def _add_entries(
+    session: AsyncSession,
+    build_entries: Callable[..., list[EntryText]],
+    rows: Iterable[Sequence[Any]],
+) -> set[int]:
+    """Store `build_entries(*row)` for each of `rows`, and return the entries' salt groups."""
+    # A text without Latin letters or digits has an empty brand, which would begin every query.
+    entries = await asyncio.to_thread(
+        lambda: [entry for row in rows for entry in build_entries(*row) if entry.brand]
     )
-    rows = await session.execute(
-        select(Medicine.salt_names, *_MEDICINE_COLUMNS)
-        .select_from(groups)
-        .join(best_member, true())
-        .join(Medicine, Medicine.id == best_member.c.medicine_id)
+    columns = {field: map(attrgetter(field), entries) for field in EntryText._fields}
+    brands = sorted({entry.brand for entry in entries})
+    new_brands = await _execute_with_arrays(session, _INSERT_NEW_BRANDS, brands=brands)
+    # Python computes the variants while PostgreSQL stores the entries.
+    salt_groups, brands_by_variant = await asyncio.gather(
+        _execute_with_arrays(session, _INSERT_ENTRIES, **columns),
+        asyncio.to_thread(group_brands_by_variant, new_brands.scalars()),
     )
-    entries = (
-        entry
-        for salt_names, *columns in rows
-        for entry in build_salt_entries(IndexedMedicine(*columns), salt_names)
+    await _execute_with_arrays(
+        session, _UPSERT_VARIANTS, variants=brands_by_variant, brands=brands_by_variant.values()
     )
-    return await _copy_entries(session, entries)
+    return set(salt_groups.scalars())
 
 
-async def _copy_entries(session: AsyncSession, entries: Iterable[Entry]) -> list[Entry]:
-    """Stream `entries`, so that PostgreSQL indexes some while Python parses the next."""
-    connection = await (await session.connection()).get_raw_connection()
-    assert connection.driver_connection is not None
-    written_entries = []
-    async with connection.driver_connection.cursor().copy(_COPY_ENTRIES) as copy:
-        for entry in entries:
-            await copy.write_row(entry)
-            written_entries.append(entry)
-    return written_entries
-
-
-async def _add_brands(session: AsyncSession, brands: set[str]) -> Iterable[str]:
-    """Record `brands` and return those that are new."""
-    return await session.scalars(
-        insert(SearchBrand)
-        .from_select([SearchBrand.brand], select(_unnest_strings(sorted(brands))))
-        .on_conflict_do_nothing()
-        .returning(SearchBrand.brand)
+async def _execute_with_arrays(
+    session: AsyncSession, statement: TextClause, **arrays: Iterable[object]
+) -> Result[Any]:
+    """Bind each of `arrays` as JSON, which Python encodes many times faster than an SQL array."""
+    return await session.execute(
+        statement, {name: json.dumps(list(values)) for name, values in arrays.items()}
     )
-
-
-async def _add_brand_variants(session: AsyncSession, new_brands: Iterable[str]) -> None:
-    brands_by_variant: defaultdict[str, str] = defaultdict(str)
-    for brand in new_brands:
-        for variant in build_stored_variants(brand):
-            brands_by_variant[variant] += f" {brand}"
-    variants = sorted(brands_by_variant)
-    statement = insert(BrandVariant).from_select(
-        [BrandVariant.variant, BrandVariant.brands],
-        select(
-            _unnest_strings(variants),
-            _unnest_strings(brands_by_variant[variant] for variant in variants),
-        ),
-    )
-    await session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[BrandVariant.variant],
-            set_={BrandVariant.brands: BrandVariant.brands + statement.excluded.brands},
-        )
-    )
-
-
-def _unnest_strings(values: Iterable[str]) -> ColumnElement[str]:
-    """Send comma-free `values` as one string, which is much quicker to encode than an array."""
-    return func.string_to_table(",".join(values), ",", type_=Text)

@@ -6,7 +6,9 @@ from dawakosh.catalogue.name_parser import ParsedName, TokenKind
 
 MIN_BRAND_LENGTH = 3
 
-_OCR_CONFUSIONS = str.maketrans("01i58", "ollsb")
+OCR_CONFUSED_CHARACTERS = "01i58"
+OCR_FOLDED_CHARACTERS = "ollsb"
+_OCR_CONFUSIONS = str.maketrans(OCR_CONFUSED_CHARACTERS, OCR_FOLDED_CHARACTERS)
 
 # Two spellings that are n edits apart become equal after at most n deletions from each. Only the
 # leading characters take part, which bounds the variant count and suits unfinished words too.

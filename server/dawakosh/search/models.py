@@ -1,7 +1,7 @@
 """Tables derived from the catalogue. Only `search.index` writes them."""
 
 from enum import IntEnum
-from typing import Annotated
+from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, SmallInteger, Text, text
@@ -64,6 +64,24 @@ class SearchEntry(Base):
     strength: Mapped[str]
     rank: Mapped[int]
     salt_group: Mapped[int] = mapped_column(BigInteger)
+
+
+class Entry(NamedTuple):
+    """The columns of a `SearchEntry` that ranking reads, without the cost of an ORM instance."""
+
+    medicine_id: UUID
+    kind: int
+    brand_key: str
+    spelling: str
+    text: str
+    form: str
+    strength: str
+    rank: int
+    salt_group: int
+
+    @property
+    def brand(self) -> str:
+        return self.spelling[: len(self.brand_key)]
 
 
 class SearchBrand(Base):

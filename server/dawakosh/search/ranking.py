@@ -4,13 +4,13 @@ from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
 from math import log2
 from typing import NamedTuple
+from uuid import UUID
 
 from dawakosh.catalogue.name_parser import ParsedName, parse_medicine_name
 from dawakosh.search import weights
 from dawakosh.search.alignment import align_tokens, count_misread_characters
-from dawakosh.search.entries import Entry
-from dawakosh.search.keys import count_brand_tokens
-from dawakosh.search.models import EntryKind
+from dawakosh.search.keys import MIN_BRAND_LENGTH, count_brand_tokens
+from dawakosh.search.models import SALT_KINDS, Entry, EntryKind
 from dawakosh.search.query import Query
 from dawakosh.search.token_costs import Penalty, Severity, list_token_penalties
 
@@ -21,6 +21,7 @@ _COST_BY_ENTRY_KIND: dict[int, float] = {
     EntryKind.COMBINED_SALT: weights.COMBINED_SALT,
 }
 _COST_DECIMAL_PLACES = 3
+_SEVERITIES = (Severity.PREFERENCE, Severity.DIFFERENCE, Severity.ERROR)
 
 
 class Match(NamedTuple):
@@ -66,7 +67,7 @@ def match_misspelt_entries(
 def select_best_matches(matches: Iterable[Match], limit: int) -> list[Match]:
     """Keep each medicine's best match, unless it is approximate and far behind the first."""
     ordered_matches = sorted(matches)
-    best_matches: dict[object, Match] = {}
+    best_matches: dict[UUID, Match] = {}
     for match in ordered_matches:
         if (
             match.is_approximate
@@ -75,6 +76,19 @@ def select_best_matches(matches: Iterable[Match], limit: int) -> list[Match]:
             break
         best_matches.setdefault(match.entry.medicine_id, match)
     return list(best_matches.values())[:limit]
+
+
+def select_salt_matches(matches: Sequence[Match], limit: int) -> list[Match]:
+    """Keep the salt matches that fewer than `limit` name matches precede."""
+    name_matches = select_best_matches(
+        (match for match in matches if match.entry.kind not in SALT_KINDS), limit
+    )
+    salt_matches = select_best_matches(
+        (match for match in matches if match.entry.kind in SALT_KINDS), limit
+    )
+    return [
+        match for match in salt_matches if len(name_matches) < limit or match < name_matches[-1]
+    ]
 
 
 def _match_unfinished_brand(query: Query, entry: Entry, misread_cost: float) -> Match | None:
@@ -107,12 +121,18 @@ def _build_match(
     query: Query, entry: Entry, penalties: list[Penalty], matched_length: int
 ) -> Match | None:
     """Add up `penalties`; return None when the errors outweigh the text that did match."""
-    costs = [_COST_BY_ENTRY_KIND[entry.kind], 0.0, query.reading_cost]
-    for cost, severity in penalties:
-        costs[severity] += cost
-    _, difference_cost, error_cost = costs
-    if error_cost > matched_length * weights.MAX_ERROR_COST_PER_MATCHED_CHARACTER:
+    cost_by_severity = dict.fromkeys(_SEVERITIES, 0.0)
+    for cost, severity in [*penalties, (query.reading_cost, Severity.ERROR)]:
+        cost_by_severity[severity] += cost
+    preference_cost, difference_cost, error_cost = cost_by_severity.values()
+    kind_cost = _COST_BY_ENTRY_KIND[entry.kind]
+    # A brand of one or two letters begins many queries by chance, so every difference counts.
+    is_short_brand = len(entry.brand_key) < MIN_BRAND_LENGTH
+    cut_off_cost = kind_cost + error_cost + (difference_cost if is_short_brand else 0.0)
+    if cut_off_cost > matched_length * weights.MAX_ERROR_COST_PER_MATCHED_CHARACTER:
         return None
     # Rounded so that equal sums compare equal, and the rank breaks the tie.
-    total_cost = round(sum(costs), _COST_DECIMAL_PLACES)
+    total_cost = round(
+        kind_cost + preference_cost + difference_cost + error_cost, _COST_DECIMAL_PLACES
+    )
     return Match(difference_cost + error_cost > 0, total_cost, entry.rank, entry)

@@ -1,6 +1,7 @@
 """The cost of reading a word as a misspelling of another. Frequent mistakes cost less."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
+from itertools import pairwise, product
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA, Prefix
@@ -11,28 +12,32 @@ MIN_UNFINISHED_WORD_LENGTH = 4
 MIN_TWO_EDIT_WORD_LENGTH = 5
 
 _KEYBOARD_ROWS = ("qwertyuiop", "asdfghjkl", "zxcvbnm")
-_KEY_COORDINATES = {
-    letter: (row_index, column_index)
-    for row_index, row in enumerate(_KEYBOARD_ROWS)
-    for column_index, letter in enumerate(row)
-}
-_ADJACENT_KEY_PAIRS = frozenset(
-    first + second
-    for first, (first_row, first_column) in _KEY_COORDINATES.items()
-    for second, (second_row, second_column) in _KEY_COORDINATES.items()
-    if abs(first_row - second_row) <= 1 and abs(first_column - second_column) <= 1
+_SAME_SOUND_OR_SHAPE_GROUPS = ("ck", "sz", "iy", "vw", "il")
+_SIMILAR_SOUND_GROUPS = ("cs", "jz", "gj", "kq", "aeiou")
+
+
+def _build_letter_pairs(groups: Iterable[Iterable[str]]) -> frozenset[str]:
+    """Return every ordered pair within each of `groups`, doubled letters included."""
+    return frozenset("".join(pair) for group in groups for pair in product(group, repeat=2))
+
+
+_SAME_ROW_KEY_PAIRS = _build_letter_pairs(pair for row in _KEYBOARD_ROWS for pair in pairwise(row))
+_ADJACENT_ROW_KEY_PAIRS = _build_letter_pairs(
+    letter + upper_row[index : index + 2]
+    for upper_row, lower_row in pairwise(_KEYBOARD_ROWS)
+    for index, letter in enumerate(lower_row)
 )
-_SIMILAR_SOUND_GROUPS = ("ck", "cs", "sz", "jz", "gj", "vw", "kq", "eiy", "ae", "ao", "ou")
-_SIMILAR_SOUND_PAIRS = frozenset(
-    first + second for group in _SIMILAR_SOUND_GROUPS for first in group for second in group
-)
-_CONFUSABLE_PAIRS = _ADJACENT_KEY_PAIRS | _SIMILAR_SOUND_PAIRS
+_SIMILAR_PAIRS = _ADJACENT_ROW_KEY_PAIRS | _build_letter_pairs(_SIMILAR_SOUND_GROUPS)
+_CONFUSABLE_PAIRS = _SAME_ROW_KEY_PAIRS | _build_letter_pairs(_SAME_SOUND_OR_SHAPE_GROUPS)
+
+
+def get_max_edit_count(word: str) -> int:
+    return 2 if len(word) >= MIN_TWO_EDIT_WORD_LENGTH else 1
 
 
 def compute_brand_costs(word: str, brands: Collection[str], is_last_word: bool) -> dict[str, float]:
     """Return the spelling cost of each of `brands` that `word` may stand for, whole or in part."""
-    max_edit_count = 2 if len(word) >= MIN_TWO_EDIT_WORD_LENGTH else 1
-    costs = _compute_edit_costs(word, brands, max_edit_count)
+    costs = _compute_edit_costs(word, brands, get_max_edit_count(word))
     if len(word) < MIN_UNFINISHED_WORD_LENGTH:
         return costs
     if is_last_word:
@@ -70,19 +75,25 @@ def _list_edits(typed: str, index: int, intended: str) -> list[tuple[float, int,
     if letter:
         edits.append((_get_insertion_cost(typed, index), index + 1, 0))
     if letter and intended:
-        is_confusable = letter + intended[0] in _CONFUSABLE_PAIRS
-        cost = weights.CONFUSABLE_LETTER if is_confusable else weights.UNRELATED_LETTER
-        edits.append((cost, index + 1, 1))
+        edits.append((_get_substitution_cost(letter + intended[0]), index + 1, 1))
     if len(intended) >= 2 and typed[index : index + 2] == intended[1] + intended[0]:
         edits.append((weights.TRANSPOSED_LETTERS, index + 2, 2))
     return edits
 
 
+def _get_substitution_cost(letter_pair: str) -> float:
+    if letter_pair in _CONFUSABLE_PAIRS:
+        return weights.CONFUSABLE_LETTER
+    return weights.SIMILAR_LETTER if letter_pair in _SIMILAR_PAIRS else weights.UNRELATED_LETTER
+
+
 def _get_insertion_cost(typed: str, index: int) -> float:
-    """An extra letter usually repeats a neighbour or lies next to it on the keyboard."""
+    """An extra letter is usually a doubled one, the key beside its neighbour, or a silent e."""
     pairs = (typed[index - 1 : index + 1], typed[index : index + 2])
-    is_unrelated = _ADJACENT_KEY_PAIRS.isdisjoint(pairs)
-    return weights.UNRELATED_LETTER if is_unrelated else weights.EXTRA_ADJACENT_LETTER
+    if typed[index:] == "e" or _SAME_ROW_KEY_PAIRS.intersection(pairs):
+        return weights.EXTRA_ADJACENT_LETTER
+    is_similar = _ADJACENT_ROW_KEY_PAIRS.intersection(pairs)
+    return weights.SIMILAR_LETTER if is_similar else weights.UNRELATED_LETTER
 
 
 def _compute_edit_costs(

@@ -7,7 +7,7 @@ from itertools import takewhile
 
 from rapidfuzz.distance import OSA
 
-from dawakosh.catalogue.dosage_forms import DESCRIPTIVE_WORDS, FORM_BY_SPELLING, are_forms_related
+from dawakosh.catalogue.dosage_forms import DESCRIPTIVE_WORDS, are_forms_related, find_dosage_form
 from dawakosh.catalogue.name_parser import (
     ParsedName,
     Quantity,
@@ -17,10 +17,11 @@ from dawakosh.catalogue.name_parser import (
 )
 from dawakosh.search import weights
 from dawakosh.search.alignment import Alignment
-from dawakosh.search.entries import Entry
-from dawakosh.search.models import SALT_KINDS
+from dawakosh.search.models import SALT_KINDS, Entry
 from dawakosh.search.query import Query
+from dawakosh.search.spelling import get_max_edit_count
 
+_COMMON_VARIANTS = frozenset({"plus", "forte", "junior", "gold", "cold", "trio", "advance"})
 _MILLIGRAMS_BY_UNIT = {"g": Decimal(1000), "mg": Decimal(1), "mcg": Decimal("0.001")}
 
 
@@ -45,22 +46,41 @@ def list_token_penalties(
     yield _compute_unstated_cost(query, entry, name, alignment), Severity.PREFERENCE
     if alignment.unfinished_token:
         yield _get_unfinished_cost(query, alignment.unfinished_token), Severity.PREFERENCE
-    for end_offset, token in alignment.unmatched_tokens.items():
-        is_remark = end_offset > query.name_end_offset
-        match token.kind:
-            case TokenKind.WORD:
-                yield _get_word_penalty(token.text, alignment, is_remark)
-            case TokenKind.NUMBER:
-                yield _get_number_penalty(Decimal(token.text), query, entry, name)
-            case TokenKind.UNIT if _has_conflicting_unit(query, entry, name):
-                yield weights.DIFFERENT_UNIT, Severity.DIFFERENCE
-            case TokenKind.FORM:
-                yield _get_form_penalty(query.name.form or FORM_BY_SPELLING[token.text], entry.form)
-            case TokenKind.QUALIFIER:
-                severity = Severity.DIFFERENCE if name.form_qualifiers else Severity.PREFERENCE
-                yield weights.UNMATCHED_QUALIFIER, severity
-            case TokenKind.PACK if not is_remark:  # "2S" may be a misread 25.
-                yield weights.UNMATCHED_PACK, Severity.PREFERENCE
+    for end_offset in alignment.unmatched_tokens:
+        yield _get_unmatched_penalty(query, entry, name, alignment, end_offset)
+
+
+def _get_unmatched_penalty(
+    query: Query, entry: Entry, name: ParsedName, alignment: Alignment, end_offset: int
+) -> Penalty:
+    token = alignment.unmatched_tokens[end_offset]
+    match token.kind:
+        case TokenKind.WORD if token.text in DESCRIPTIVE_WORDS:
+            return weights.UNMATCHED_QUALIFIER, Severity.PREFERENCE
+        case TokenKind.WORD | TokenKind.NUMBER if end_offset in query.remark_end_offsets:
+            return weights.UNMATCHED_REMARK, Severity.DIFFERENCE
+        case TokenKind.WORD:
+            return _get_word_cost(token.text, alignment), Severity.ERROR
+        case TokenKind.NUMBER:
+            return _get_number_penalty(Decimal(token.text), query, entry, name)
+        case TokenKind.UNIT if _has_conflicting_unit(query, entry, name):
+            return weights.DIFFERENT_UNIT, Severity.DIFFERENCE
+        case TokenKind.FORM:
+            return _get_form_penalty(query.name.form or find_dosage_form(token.text), entry.form)
+        case TokenKind.QUALIFIER:
+            severity = Severity.DIFFERENCE if name.form_qualifiers else Severity.PREFERENCE
+            return weights.UNMATCHED_QUALIFIER, severity
+        case TokenKind.PACK if _may_be_misread_strength(query, token, alignment):
+            return weights.UNMATCHED_PACK, Severity.DIFFERENCE
+    return _NO_PENALTY
+
+
+def _may_be_misread_strength(query: Query, pack: Token, alignment: Alignment) -> bool:
+    """In "ATEN 2S" the last token is more likely 25 than a pack of two."""
+    is_strength_unstated = any(
+        token.kind is TokenKind.NUMBER for token in alignment.unstated_tokens
+    )
+    return pack.text.endswith("s") and not query.name.form and is_strength_unstated
 
 
 def _compute_unstated_cost(
@@ -87,17 +107,18 @@ def _get_unfinished_cost(query: Query, token: Token) -> float:
     return weights.UNFINISHED_NUMBER if token.kind is TokenKind.NUMBER else weights.UNFINISHED_WORD
 
 
-def _get_word_penalty(word: str, alignment: Alignment, is_remark: bool) -> Penalty:
-    if word in DESCRIPTIVE_WORDS:
-        return weights.UNMATCHED_QUALIFIER, Severity.PREFERENCE
-    if is_remark:
-        return weights.UNMATCHED_REMARK, Severity.DIFFERENCE
+def _get_word_cost(word: str, alignment: Alignment) -> float:
+    max_edit_count = get_max_edit_count(word)
     is_misspelt = any(
-        min(len(word), len(token.text)) > 1 and OSA.distance(word, token.text) == 1
+        min(len(word), len(token.text)) > 1 and OSA.distance(word, token.text) <= max_edit_count
         for token in alignment.unstated_tokens
         if token.kind is not TokenKind.UNIT
     )
-    return weights.MISSPELT_WORD if is_misspelt else weights.UNMATCHED_WORD, Severity.ERROR
+    if is_misspelt:
+        return weights.MISSPELT_WORD
+    # A long unknown word suggests another product altogether: "FACE MASK".
+    cost = 0.0 if word in _COMMON_VARIANTS else len(word) * weights.UNMATCHED_WORD_PER_LETTER
+    return min(max(cost, weights.MIN_UNMATCHED_WORD), weights.MAX_UNMATCHED_WORD)
 
 
 def _get_number_penalty(value: Decimal, query: Query, entry: Entry, name: ParsedName) -> Penalty:
