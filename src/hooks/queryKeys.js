@@ -31,4 +31,5 @@ export const queryKeys = {
   comments: postId => buildKey('comments', postId),
   notifications: () => buildKey('notifications'),
   stock: query => buildKey('stock', query),
+  stockSummary: () => buildKey('stockSummary'),
 };
