@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { createObservableValue } from '../../src/utils/createObservableValue';
 import FakeCameraPreview, {
   IMAGE_SIZE,
   STRIP_LINES,
@@ -19,9 +20,12 @@ const EMPTY_RESULT = { imageSize: IMAGE_SIZE, lines: [] };
  * A permission request stays open until `answerPermissionRequest(isGranted)`.
  */
 export function createFakeCamera(options = {}) {
-  const listeners = new Set();
   let resolvePermissionRequest;
-  let state = {
+  const {
+    getValue: getState,
+    setValue,
+    subscribe,
+  } = createObservableValue({
     permission: 'granted',
     scannerState: 'reading',
     hasTorch: true,
@@ -29,28 +33,18 @@ export function createFakeCamera(options = {}) {
     isTorchOn: false,
     requestCount: 0,
     ...options,
-  };
-
-  function getState() {
-    return state;
-  }
+  });
 
   function setState(changes) {
-    state = { ...state, ...changes };
-    listeners.forEach(listener => listener());
-  }
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
+    setValue({ ...getState(), ...changes });
   }
 
   function useStateField(fieldName) {
-    return useSyncExternalStore(subscribe, () => state[fieldName]);
+    return useSyncExternalStore(subscribe, () => getState()[fieldName]);
   }
 
   function requestPermission() {
-    setState({ requestCount: state.requestCount + 1 });
+    setState({ requestCount: getState().requestCount + 1 });
     return new Promise(resolve => {
       resolvePermissionRequest = resolve;
     });
@@ -92,7 +86,7 @@ export function createFakeCamera(options = {}) {
       } else if (scannerState === 'error') {
         onError(new Error('The fake camera has scannerState "error".'));
       } else {
-        onReady({ hasTorch: state.hasTorch });
+        onReady({ hasTorch: getState().hasTorch });
       }
     }, [scannerState, onError, onReady, onUnavailable]);
 

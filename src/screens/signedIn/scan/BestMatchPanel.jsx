@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import ActionButton from '../../../components/ActionButton';
 import FooterBar from '../../../components/FooterBar';
 import IconTile from '../../../components/IconTile';
 import TextButton from '../../../components/TextButton';
 import Typography from '../../../components/Typography';
+import { createThemedStyles } from '../../../styles/theme';
 import { radius, spacing, textVariants } from '../../../styles/tokens';
 
 /** Shows `text` before it is used. `buttonProps` go to the main button. */
@@ -15,6 +16,7 @@ export default function BestMatchPanel({
   ...buttonProps
 }) {
   const { t } = useTranslation('scan');
+  const styles = useStyles();
 
   return (
     <FooterBar style={styles.panel}>
@@ -46,9 +48,11 @@ export default function BestMatchPanel({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   panel: {
-    paddingVertical: spacing.lg,
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.chipOutline,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
@@ -56,4 +60,4 @@ const styles = StyleSheet.create({
   match: { flex: 1 },
   // One height for both variants, so that a match does not resize the preview.
   matchText: { lineHeight: textVariants.title.lineHeight },
-});
+}));

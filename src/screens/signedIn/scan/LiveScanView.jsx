@@ -92,5 +92,5 @@ export default function LiveScanView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  content: { gap: spacing.md, paddingTop: 0 },
 });
