@@ -1,3 +1,4 @@
+import gc
 import sys
 from pathlib import Path
 from typing import Annotated
@@ -11,6 +12,9 @@ from dawakosh.catalogue_maintenance.importer import ImportProgress, import_catal
 from dawakosh.catalogue_maintenance.schemas import CatalogueImportOutput
 from dawakosh.core.commands import run_in_transaction
 from dawakosh.core.services import get_system_time
+
+# At the default of 700 allocations, garbage collection takes a tenth of a large import.
+GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 
 def import_catalogue(
@@ -30,6 +34,7 @@ def import_catalogue(
     An absent or empty optional cell keeps the stored value.
     Invalid rows are skipped and listed. The exit code is 1 if no row is valid.
     """
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     with file.open("rb") as stream:
         # One byte over the limit is enough for the importer to refuse the file.
         content = stream.read(CATALOGUE_LIMITS.max_bytes + 1)

@@ -1,7 +1,6 @@
 """Turns a catalogue file into validated rows. Blocking: call it off the event loop."""
 
 from collections.abc import Iterator
-from itertools import islice
 
 from dawakosh.catalogue_maintenance.cells import (
     InvalidRowError,
@@ -20,23 +19,19 @@ CATALOGUE_LIMITS = SpreadsheetLimits(max_bytes=100 * MEGABYTE, max_rows=1_000_00
 
 
 class CatalogueFileParser:
-    """Reads valid rows in batches, so that memory use stays low, and counts the others."""
+    """Iterating over `valid_rows` parses the file and updates the counts and `errors`."""
 
     def __init__(self, content: bytes, limits: SpreadsheetLimits = CATALOGUE_LIMITS) -> None:
         self._limits = limits
         self._spreadsheet_rows = read_spreadsheet_rows(content, limits)
         self._columns = find_columns(self._spreadsheet_rows)
         self._row_number_by_identity: dict[str, int] = {}
-        self._valid_rows = self._parse_rows()
+        self.valid_rows = self._parse_rows()
         self.estimated_row_count = self._spreadsheet_rows.estimated_row_count
         self.row_count = 0
         self.skipped_count = 0
         self.incomplete_composition_count = 0
         self.errors: list[CatalogueRowErrorOutput] = []
-
-    def read_batch(self, batch_size: int) -> list[CatalogueRow]:
-        """Return the next valid rows, or an empty list at the end of the file."""
-        return list(islice(self._valid_rows, batch_size))
 
     def _parse_rows(self) -> Iterator[CatalogueRow]:
         for spreadsheet_row in self._spreadsheet_rows:

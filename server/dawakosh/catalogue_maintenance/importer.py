@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Callable
 from datetime import datetime
+from itertools import islice
 from typing import NamedTuple
 from uuid import UUID
 
@@ -34,16 +35,17 @@ async def import_catalogue_file(
 ) -> CatalogueImportOutput:
     """Upsert the valid rows of `content` by name, company and pack, in the caller's transaction."""
     parser = await asyncio.to_thread(CatalogueFileParser, content)
-    rows = await asyncio.to_thread(parser.read_batch, BATCH_SIZE)
+    rows = await asyncio.to_thread(_read_batch, parser)
     await lock_catalogue(session)
+    await staging.configure_bulk_transaction(session)
     last_rank = await staging.get_last_rank(session)
     created_count = updated_count = 0
     changed_ids: list[UUID] = []
     while rows:
         report_progress(ImportProgress("Importing", parser.row_count, parser.estimated_row_count))
-        await staging.stage_rows(session, rows)
         # A thread parses the next batch while PostgreSQL writes this one.
-        next_rows = asyncio.create_task(asyncio.to_thread(parser.read_batch, BATCH_SIZE))
+        next_rows = asyncio.create_task(asyncio.to_thread(_read_batch, parser))
+        await staging.stage_rows(session, rows)
         batch_counts = await staging.stage_changes(session)
         created_count += batch_counts.created_count
         updated_count += batch_counts.updated_count
@@ -59,6 +61,10 @@ async def import_catalogue_file(
         await index_medicines(session, changed_ids)
         report_progress(ImportProgress("Indexing", completed=1, total=1))
     return _build_report(parser, staging.ChangeCounts(created_count, updated_count))
+
+
+def _read_batch(parser: CatalogueFileParser) -> str:
+    return staging.encode_rows(islice(parser.valid_rows, BATCH_SIZE))
 
 
 def _build_report(

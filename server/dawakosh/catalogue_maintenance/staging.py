@@ -1,7 +1,8 @@
 """The SQL for one batch of an import: copy it to a temporary table, compare, apply."""
 
-import asyncio
-from collections.abc import Sequence
+import csv
+import io
+from collections.abc import Iterable
 from datetime import datetime
 from typing import NamedTuple, cast
 from uuid import UUID, uuid4
@@ -14,14 +15,13 @@ from dawakosh.catalogue.descriptions import MedicineDescription
 from dawakosh.catalogue.models import MAX_RANK, Medicine
 from dawakosh.catalogue_maintenance.row_parser import CatalogueRow, OptionalValues, RowDetails
 
-ROWS_PER_LOOP_ITERATION = 250
 ID_PREFIX_LENGTH = 24
 
 CREATE_STAGED_ROWS = """
 CREATE TEMPORARY TABLE staged_rows (
     name text, name_lower text COLLATE "C", pack text, pack_lower text COLLATE "C",
     form text, form_label text, form_key text, strength text,
-    composition text, composition_key text COLLATE "C", salt_names text[],
+    composition text, composition_key text COLLATE "C", salt_names text,
     position integer, company text, company_lower text COLLATE "C", mrp_paise integer,
     truncated_key text COLLATE "C", stated_form text, stated_strength text, has_schedule boolean,
     schedule text, active boolean, rank integer
@@ -30,7 +30,10 @@ CREATE TEMPORARY TABLE staged_rows (
 STAGED_COLUMNS = ", ".join(
     MedicineDescription._fields + RowDetails._fields + OptionalValues._fields
 )
-COPY_STAGED_ROWS = f"COPY staged_rows ({STAGED_COLUMNS}) FROM STDIN"
+COPY_STAGED_ROWS = f"""
+COPY staged_rows ({STAGED_COLUMNS}) FROM STDIN
+(FORMAT csv, FORCE_NOT_NULL (form, form_label, form_key, strength, composition, salt_names))
+"""
 
 # One row for each new (`id` is null) or changed medicine, with its values after the import.
 # Whatever the file does not state keeps its stored value. So does a stored composition that the
@@ -67,7 +70,8 @@ CROSS JOIN LATERAL (
         CASE WHEN keeps_salts THEN stored.composition ELSE staged.composition END AS composition,
         CASE WHEN keeps_salts THEN stored.composition_key ELSE staged.composition_key END
             AS composition_key,
-        CASE WHEN keeps_salts THEN stored.salt_names ELSE staged.salt_names END AS salt_names,
+        CASE WHEN keeps_salts THEN stored.salt_names
+            ELSE string_to_array(staged.salt_names, chr(9)) END AS salt_names,
         CASE WHEN staged.has_schedule THEN staged.schedule ELSE stored.schedule END AS schedule,
         coalesce(staged.active, stored.active, true) AS active,
         coalesce(staged.rank, stored.rank) AS rank,
@@ -130,19 +134,31 @@ class ChangeCounts(NamedTuple):
     updated_count: int
 
 
-async def stage_rows(session: AsyncSession, rows: Sequence[CatalogueRow]) -> None:
-    # JIT compilation of these statements takes longer than their execution.
+async def configure_bulk_transaction(session: AsyncSession) -> None:
+    """Sort each batch in memory, and skip JIT compilation, which every batch would repeat."""
+    await session.execute(text("SET LOCAL work_mem = '64MB'"))
     await session.execute(text("SET LOCAL jit = off"))
+
+
+def encode_rows(rows: Iterable[CatalogueRow]) -> str:
+    """Return the input of COPY_STAGED_ROWS.
+
+    Encoding each row at once frees its objects; a retained batch makes garbage collection slow.
+    """
+    stream = io.StringIO()
+    writer = csv.writer(stream)
+    for (*description_values, salt_names), details, optional_values in rows:
+        writer.writerow((*description_values, "\t".join(salt_names), *details, *optional_values))
+    return stream.getvalue()
+
+
+async def stage_rows(session: AsyncSession, encoded_rows: str) -> None:
     await session.execute(text(CREATE_STAGED_ROWS))
     # SQLAlchemy has no COPY, so this uses the session's psycopg connection.
     pooled_connection = await (await session.connection()).get_raw_connection()
     connection = cast(AsyncConnection, pooled_connection.driver_connection)
     async with connection.cursor() as cursor, cursor.copy(COPY_STAGED_ROWS) as copy:
-        for index, row in enumerate(rows):
-            await copy.write_row((*row.description, *row.details, *row.optional_values))
-            # write_row suspends only when the socket is full, which would starve other requests.
-            if index % ROWS_PER_LOOP_ITERATION == 0:
-                await asyncio.sleep(0)
+        await copy.write(encoded_rows)
 
 
 async def stage_changes(session: AsyncSession) -> ChangeCounts:

@@ -13,16 +13,15 @@ HEADER = ["name", "company", "pack", "mrp", "composition"]
 PANTAVEL = ["Pantavel 40", "Nilgiri Remedies", "strip of 10 tablets", 134.2, "Pantoprazole 40 mg"]
 THYROVELA = ["Thyrovela 50", "Tapti Labs", "bottle of 100 tablets", 118, "Thyroxine 50 µg"]
 TABLE = [HEADER, PANTAVEL, THYROVELA]
-BATCH_SIZE = 100
 
 
 def parse_rows(content):
-    return CatalogueFileParser(content).read_batch(BATCH_SIZE)
+    return list(CatalogueFileParser(content).valid_rows)
 
 
 def parse_errors(rows):
     parser = CatalogueFileParser(build_csv(rows))
-    parser.read_batch(BATCH_SIZE)
+    list(parser.valid_rows)
     return [(error.row_number, error.message) for error in parser.errors]
 
 
@@ -123,6 +122,6 @@ def test_unusable_file_names_the_cause(rows, expected_message):
 def test_row_limit_counts_data_rows_exactly():
     parser = CatalogueFileParser(build_csv(TABLE), SpreadsheetLimits(MEGABYTE, max_rows=1))
 
-    assert len(parser.read_batch(1)) == 1
+    assert next(parser.valid_rows).description.name == "Pantavel 40"
     with pytest.raises(SpreadsheetTooLargeError):
-        parser.read_batch(1)
+        next(parser.valid_rows)

@@ -1,8 +1,9 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
+from dawakosh.catalogue.models import Medicine
 from dawakosh.catalogue_maintenance import importer
 from dawakosh.core.spreadsheets import MEGABYTE
 from tests.factories.spreadsheets import build_csv
@@ -37,6 +38,22 @@ async def test_imported_medicines_are_searchable(upload_file, search_names):
 
     assert get_counts(response) == (2, 0, 0)
     assert await search_names("zolpanor") == ["Zolpanor 40"]
+
+
+async def test_quotes_backslashes_and_unknown_form_are_stored_unchanged(
+    upload_file, get_medicines_by_name
+):
+    name = 'Crepe 4", \\N'
+
+    await upload_file(build_file(build_row(name, pack="1")))
+
+    assert (await get_medicines_by_name())[name]["form"] == ""
+
+
+async def test_stores_each_salt_name(upload_file, session):
+    await upload_file(build_file(build_row(composition=TWO_SALTS)))
+
+    assert await session.scalar(select(Medicine.salt_names)) == ["Aceclofenac", "Paracetamol"]
 
 
 async def test_second_import_changes_nothing(upload_file, get_medicines_by_name, clock):

@@ -11,6 +11,7 @@ from enum import IntEnum
 from io import BytesIO
 
 from python_calamine import (
+    CalamineError,
     CalamineSheet,
     CalamineWorkbook,
     PasswordError,
@@ -20,24 +21,29 @@ from python_calamine import (
 
 BASE_MEMORY_BYTES = 512 * 1024 * 1024
 MAX_COLUMN_COUNT = 256
+MAX_COVER_SHEET_HEIGHT = 5
 # Excel displays 15 significant digits; further ones are binary rounding noise.
 NUMBER_FORMAT = ".15g"
 
 
 class ExitCode(IntEnum):
     SUCCESS = 0
+    UNREADABLE = 1
     PASSWORD_PROTECTED = 10
     TOO_LARGE = 11
 
 
 def find_data_sheet(workbook: CalamineWorkbook) -> CalamineSheet | None:
-    """Return the first visible worksheet that has any cell."""
+    """Return the first visible worksheet with cells, passing over a cover sheet of a few notes."""
+    first_sheet = None
     for metadata in workbook.sheets_metadata:
         if metadata.typ == SheetTypeEnum.WorkSheet and metadata.visible == SheetVisibleEnum.Visible:
             sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
-            if sheet.start is not None:
+            if sheet.width > 1 or sheet.height > MAX_COVER_SHEET_HEIGHT:
                 return sheet
-    return None
+            if first_sheet is None and sheet.start is not None:
+                first_sheet = sheet
+    return first_sheet
 
 
 def format_cell(value: object) -> str:
@@ -73,6 +79,9 @@ def convert_workbook(max_expanded_bytes: int, max_row_count: int) -> ExitCode:
         return write_rows(sheet, max_expanded_bytes, max_row_count) if sheet else ExitCode.SUCCESS
     except PasswordError:
         return ExitCode.PASSWORD_PROTECTED
+    except CalamineError as error:
+        # calamine has no error class for its own limit of 100 million cells.
+        return ExitCode.TOO_LARGE if "Cell limit exceeded" in str(error) else ExitCode.UNREADABLE
     except MemoryError:
         return ExitCode.TOO_LARGE
 

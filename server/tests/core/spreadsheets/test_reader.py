@@ -66,6 +66,14 @@ def test_unclosed_quote_names_its_row():
         read_cells(b'name,mrp\n"A,1\nB,2\n')
 
 
+def test_skips_cover_sheet():
+    workbook = openpyxl.Workbook()
+    workbook.active.append(["Exported on 4 January"])
+    workbook.create_sheet().append(TABLE[0])
+
+    assert read_cells(save_workbook(workbook)) == [TABLE[0]]
+
+
 def test_skips_empty_and_hidden_sheets():
     workbook = openpyxl.Workbook()
     hidden_sheet = workbook.create_sheet()
