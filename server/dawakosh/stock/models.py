@@ -34,7 +34,7 @@ class StockListing(Base):
     __tablename__ = "stock_listings"
     __table_args__ = (
         Index(None, "medicine_id", "city_id", postgresql_include=["firm_id", "listed_at"]),
-        Index(None, "firm_id", "medicine_name", "medicine_id"),
+        Index(None, "firm_id", "medicine_name", "medicine_id", postgresql_include=["listed_at"]),
         Index(None, "firm_id", "company_id", "listed_at"),
     )
 

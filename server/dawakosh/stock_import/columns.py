@@ -11,6 +11,10 @@ HEADER_SEARCH_ROW_COUNT = 50
 SAMPLE_ROW_COUNT = 200
 MAX_SUBHEADER_ROW_COUNT = 3
 
+NO_ITEMS_MESSAGE = (
+    "We found no item names in this file. "
+    "Export the stock report from your billing software as Excel or CSV."
+)
 MISSING_HEADER_MESSAGE = (
     "We can't tell which column holds the stock. Add a first row with the headings "
     '"Item name" and "Stock", then try again.'
@@ -43,6 +47,11 @@ QUANTITY_LABELS = compile_patterns(
 COMPANY_LABELS = compile_patterns("(company|comp|manufacturer|mfr|mfg|mfac|mkt|make)(name|by)?")
 PACK_LABELS = compile_patterns("(packing|packaging|pack|pkg)(size)?")
 STRENGTH_LABELS = compile_patterns("strength")
+OTHER_TEXT_LABELS = [
+    *COMPANY_LABELS,
+    *PACK_LABELS,
+    *compile_patterns(".*(code|supplier|party|vendor|batch|expiry|rack|category|group).*|unit|uom"),
+]
 # The upper and the lower half of a header on two rows, such as "Closing" above "Qty" and "Value".
 PARTIAL_LABELS = [*QUANTITY_LABELS, *compile_patterns(f"{ITEM}|{NAME}|value|rate|amount|free")]
 
@@ -159,8 +168,15 @@ def find_item_column(labels: Sequence[str], rows: Sequence[SpreadsheetRow]) -> i
     for column in find_columns(labels, ITEM_LABELS):
         if any(count_distinct_names(rows, column)):
             return column
-    column_count = max((len(row.cells) for row in rows), default=1)
-    return max(range(column_count), key=lambda column: count_distinct_names(rows, column))
+    other_columns = find_columns(labels, OTHER_TEXT_LABELS)
+    columns = [
+        column
+        for column in range(max((len(row.cells) for row in rows), default=0))
+        if column not in other_columns and any(count_distinct_names(rows, column))
+    ]
+    if not columns:
+        raise SpreadsheetError(NO_ITEMS_MESSAGE)
+    return max(columns, key=lambda column: count_distinct_names(rows, column))
 
 
 def infer_layout(rows: Sequence[SpreadsheetRow]) -> ReportLayout:

@@ -9,7 +9,7 @@ from dawakosh.stock_import.candidates import Candidate, filter_candidates
 from dawakosh.stock_import.name_rules import do_forms_agree, do_words_agree, is_named_in_notes
 from dawakosh.stock_import.reviews import Match, request_review, suggest_variants
 from dawakosh.stock_import.schemas import ReviewReason, RowStatus
-from dawakosh.stock_import.strength_rules import do_strengths_agree
+from dawakosh.stock_import.strength_rules import do_strengths_agree, is_strength_ambiguous
 from dawakosh.stock_import.terms import NameTerms
 from dawakosh.stock_import.tie_breaks import break_ties, has_same_company, merge_packs
 
@@ -32,7 +32,7 @@ def match_row(row: NameTerms, brand_candidates: Sequence[Candidate]) -> Match:
         return request_review(row, [*noted, *compatible], ReviewReason.SEVERAL_MATCHES)
 
     finalists = merge_packs(row, break_ties(row, compatible))
-    if len(finalists) == 1 and finalists[0].active and not _is_other_generic(row, finalists[0]):
+    if len(finalists) == 1 and _is_certain(row, finalists[0]):
         return Match(RowStatus.MATCHED, medicine=finalists[0].output)
     choices = finalists if any(finalist.active for finalist in finalists) else compatible
     return request_review(row, choices, _get_choice_reason(row, choices))
@@ -48,6 +48,11 @@ def _drop_superseded(candidates: Sequence[Candidate]) -> Sequence[Candidate]:
     ]
 
 
+def _is_certain(row: NameTerms, candidate: Candidate) -> bool:
+    is_doubtful = is_strength_ambiguous(row, candidate) or _is_other_generic(row, candidate)
+    return candidate.active and not is_doubtful
+
+
 def _is_other_generic(row: NameTerms, candidate: Candidate) -> bool:
     """Many companies make a "Paracetamol Tablet", so a stated company must be this one."""
     if not row.company_word or has_same_company(row, candidate):
@@ -58,6 +63,7 @@ def _is_other_generic(row: NameTerms, candidate: Candidate) -> bool:
 def _get_choice_reason(row: NameTerms, choices: Sequence[Candidate]) -> ReviewReason:
     forms = {choice.form for choice in choices}
     forms_and_strengths = {(choice.form, choice.terms.strengths) for choice in choices}
-    if not row.strengths and len(forms_and_strengths) > len(forms):
+    needs_strength = not row.strengths and len(forms_and_strengths) > len(forms)
+    if needs_strength or any(is_strength_ambiguous(row, choice) for choice in choices):
         return ReviewReason.STRENGTH_MISSING
     return ReviewReason.SEVERAL_MATCHES

@@ -7,7 +7,7 @@ from dawakosh.stock_import.candidates import INJECTED_FORMS, Candidate
 from dawakosh.stock_import.terms import NameTerms
 
 # Shorter brands collide when spaces are ignored: "CEF OZ" and "Cefoz" are different products.
-MIN_RESPACED_BRAND_LENGTH = 8
+MIN_DISTINCTIVE_BRAND_LENGTH = 8
 MIN_TRUNCATED_FORM_LENGTH = 3
 MIN_SALT_WORD_LENGTH = 6
 MIN_STRIP_COUNT = 3
@@ -21,7 +21,7 @@ TUBE_FORMS = frozenset({"cream", "ointment"})
 EXCLUDED_FORMS_BY_PACK_UNIT = {
     "ml": STRIP_FORMS | TUBE_FORMS | {"soap", "powder"},
     "l": STRIP_FORMS | TUBE_FORMS | {"soap", "powder"},
-    "g": STRIP_FORMS | ORAL_LIQUID_FORMS | {"drops"},
+    "g": STRIP_FORMS | ORAL_LIQUID_FORMS | {"drops", "solution"},
     "kg": STRIP_FORMS | ORAL_LIQUID_FORMS | INJECTED_FORMS | {"drops"},
     "": ORAL_LIQUID_FORMS | INJECTED_FORMS | TUBE_FORMS | {"drops", "gel", "lotion", "solution"},
 }
@@ -104,7 +104,7 @@ def _is_respaced_brand(stated: list[str], required: list[str]) -> bool:
     letters = "".join(stated)
     return (
         letters == "".join(required)
-        and len(letters) >= MIN_RESPACED_BRAND_LENGTH
+        and len(letters) >= MIN_DISTINCTIVE_BRAND_LENGTH
         and all(len(word) > 1 for word in {*stated} ^ {*required})
     )
 

@@ -12,16 +12,13 @@ from dawakosh.core.spreadsheets import (
     SpreadsheetRow,
     read_spreadsheet_rows,
 )
-from dawakosh.stock_import.columns import ReportLayout, detect_layout
+from dawakosh.stock_import.columns import NO_ITEMS_MESSAGE, ReportLayout, detect_layout
 from dawakosh.stock_import.quantities import is_in_stock
 
 FILE_LIMITS = SpreadsheetLimits(max_bytes=10 * MEGABYTE, max_rows=50_000)
 MAX_TEXT_LENGTH = 200
-
-NO_ITEMS_MESSAGE = (
-    "We found no item names in this file. "
-    "Export the stock report from your billing software as Excel or CSV."
-)
+# Bounds the search for the header in a file that is one enormous line.
+MAX_COLUMN_COUNT = 256
 
 LETTERS_PATTERN = re.compile(r"[^\W\d_]+")
 COMPANY_PREFIX_PATTERN = re.compile(
@@ -61,7 +58,10 @@ class ReportItem(NamedTuple):
 
 def read_report_items(content: bytes) -> list[ReportItem]:
     """Blocking: call it off the event loop."""
-    rows = list(read_spreadsheet_rows(content, FILE_LIMITS))
+    rows = [
+        SpreadsheetRow(row.number, row.cells[:MAX_COLUMN_COUNT])
+        for row in read_spreadsheet_rows(content, FILE_LIMITS)
+    ]
     items = list(_extract_items(rows, detect_layout(rows))) if rows else []
     if not items:
         raise SpreadsheetError(NO_ITEMS_MESSAGE)

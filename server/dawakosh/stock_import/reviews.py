@@ -8,7 +8,11 @@ from rapidfuzz.distance import OSA
 
 from dawakosh.catalogue.schemas import MedicineOutput
 from dawakosh.stock_import.candidates import Candidate, filter_candidates
-from dawakosh.stock_import.name_rules import do_forms_agree, get_identifying_words
+from dawakosh.stock_import.name_rules import (
+    MIN_DISTINCTIVE_BRAND_LENGTH,
+    do_forms_agree,
+    get_identifying_words,
+)
 from dawakosh.stock_import.schemas import ReviewReason, RowStatus
 from dawakosh.stock_import.strength_rules import do_strengths_agree
 from dawakosh.stock_import.terms import NameTerms
@@ -68,8 +72,9 @@ def drop_leading_code(words: Sequence[str]) -> Sequence[str]:
 
 
 def _has_possible_company(row: NameTerms, candidate: Candidate) -> bool:
-    """Another company's similar brand is a look-alike, not a misspelling."""
-    return not row.company_word or has_same_company(row, candidate)
+    """Another company's similar short brand is a look-alike, not a misspelling."""
+    is_distinctive = len(row.brand) >= MIN_DISTINCTIVE_BRAND_LENGTH
+    return is_distinctive or not row.company_word or has_same_company(row, candidate)
 
 
 def _is_similar_spelling(row: NameTerms, candidate: Candidate) -> bool:

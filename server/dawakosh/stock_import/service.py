@@ -12,7 +12,7 @@ from dawakosh.search.keys import fold_ocr_confusions
 from dawakosh.stock_import import lookup
 from dawakosh.stock_import.candidates import Candidate
 from dawakosh.stock_import.matching import match_row
-from dawakosh.stock_import.name_rules import MIN_RESPACED_BRAND_LENGTH
+from dawakosh.stock_import.name_rules import MIN_DISTINCTIVE_BRAND_LENGTH
 from dawakosh.stock_import.report import ItemDescription, ReportItem, read_report_items
 from dawakosh.stock_import.reviews import (
     MIN_MISSPELLED_WORD_LENGTH,
@@ -108,7 +108,7 @@ async def _fetch_candidates(
 def _build_brand_keys(row: NameTerms) -> set[str]:
     """Return the key of the row's brand, and of the same letters with other spacing."""
     brands = {row.brand, "".join(row.words[:2])}
-    if len(row.brand) >= MIN_RESPACED_BRAND_LENGTH:
+    if len(row.brand) >= MIN_DISTINCTIVE_BRAND_LENGTH:
         brands.update(row.brand[:-length] for length in JOINED_VARIANT_LENGTHS)
     return set(map(fold_ocr_confusions, brands))
 

@@ -7,6 +7,7 @@ from dawakosh.catalogue.name_parser import Quantity
 from dawakosh.stock_import.candidates import INJECTED_FORMS, Candidate
 from dawakosh.stock_import.terms import NameTerms
 
+MAX_CONFUSABLE_STRENGTH_RATIO = 2
 MILLIGRAMS_PER_GRAM = Decimal(1000)
 BASE_QUANTITY_BY_UNIT = {
     "mcg": Quantity(Decimal("0.001"), "mg"),
@@ -32,6 +33,17 @@ def do_strengths_agree(row: NameTerms, candidate: Candidate) -> bool:
 def are_strengths_exact(row: NameTerms, candidate: Candidate) -> bool:
     stated, named = _get_stated_strengths(row, candidate), candidate.terms.strengths
     return len(stated) == len(named) and all(map(_are_equal, stated, named))
+
+
+def is_strength_ambiguous(row: NameTerms, candidate: Candidate) -> bool:
+    """The 5 of "BISODER AM 5" could be either salt's, so "5mg/2.5mg" may be another product."""
+    stated = {strength.value for strength in _get_stated_strengths(row, candidate)}
+    named = {strength.value for strength in candidate.terms.strengths}
+    return any(
+        max(value, other) <= min(value, other) * MAX_CONFUSABLE_STRENGTH_RATIO
+        for value in stated & named
+        for other in named - stated
+    )
 
 
 def _get_stated_strengths(row: NameTerms, candidate: Candidate) -> Sequence[Quantity]:

@@ -97,7 +97,7 @@ def upgrade() -> None:
         sa.Column("listed_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("firm_id", "medicine_id"),
         sa.Index(None, "medicine_id", "city_id", postgresql_include=["firm_id", "listed_at"]),
-        sa.Index(None, "firm_id", "medicine_name", "medicine_id"),
+        sa.Index(None, "firm_id", "medicine_name", "medicine_id", postgresql_include=["listed_at"]),
         sa.Index(None, "firm_id", "company_id", "listed_at"),
     )
     op.create_table(

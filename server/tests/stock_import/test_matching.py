@@ -65,6 +65,7 @@ def test_trade_spelling_is_matched(text, expected_name, other_name):
     [
         ("THYRONORM", ["Thyronorm 25mcg Tablet", "Thyronorm 50mcg Tablet"], "strength_missing"),
         ("ENACE D 5 TAB", ["Enace 5 Tablet", "Enace D 10 Tablet"], "strength_differs"),
+        ("BISODER AM 5", ["Bisoder AM 5mg/2.5mg Tablet"], "strength_missing"),
         ("FOLITRAX 25", ["Folitrax 2.5 Tablet"], "strength_differs"),
         ("NERVO 500MG", ["Nervo 500mcg Tablet"], "strength_differs"),
         ("AMLOVEL 5/5", ["Amlovel 5mg/10mg Tablet"], "strength_differs"),
@@ -80,6 +81,7 @@ def test_trade_spelling_is_matched(text, expected_name, other_name):
         ("EFON 20 TAB", ["Efon 20mg Capsule"], "form_differs"),
         ("PANCURE 2 ML", ["Pancure 40mg Tablet"], "form_differs"),
         ("CIPLOX EAR DROPS", ["Ciplox Eye Drop"], "form_differs"),
+        ("PIODINE 10 15GM", ["Piodine 10 Solution"], "form_differs"),
         ("SECNIL", ["Secnil Kit"], "form_differs"),
         ("EPISERT CERAM", ["Episert Cream"], "spelling_differs"),
         ("CEF OZ TAB", ["Cefoz Tablet"], "spelling_differs"),

@@ -118,7 +118,10 @@ def test_several_numeric_columns_need_header():
         read_stock([["DOLO 650", 30, 0], ["PAN 40", 155, 12]])
 
 
-@pytest.mark.parametrize("rows", [[["Item", "Qty"]], [[1], [2]]])
+@pytest.mark.parametrize(
+    "rows",
+    [[["Item", "Qty"]], [[1], [2]], [["Code", "Qty", "Company"], ["P1", 4, "Konark Lifecare"]]],
+)
 def test_file_without_names_is_refused(rows):
     with pytest.raises(SpreadsheetError, match="no item names"):
         read_stock(rows)
