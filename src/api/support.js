@@ -1,0 +1,3 @@
+export function fetchSupportContact(httpClient, { signal } = {}) {
+  return httpClient.get('/support', { signal });
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { hideToast } from '../../../../components/ToastHost';
+import { useSaveProfile } from '../../../../hooks/useAccount';
+import { useCurrentUser } from '../../../../hooks/useCurrentUser';
+import { useFailureToast } from '../../../../hooks/useFailureToast';
+import { willResetVerification } from '../../../../utils/willResetVerification';
+import {
+  buildDefaultValues,
+  buildFormErrors,
+  buildProfileInput,
+} from './formValues';
+
+/**
+ * The form of Firm setup and Edit profile. `submitForm` validates and saves it,
+ * except that an edit which resets verification waits for `resetConfirmation`.
+ */
+export function useFirmForm({ onSaved } = {}) {
+  const { t } = useTranslation('firmForm');
+  const { data: user } = useCurrentUser();
+  const saveMutation = useSaveProfile();
+  const showFailureToast = useFailureToast();
+  const [serverErrors, setServerErrors] = useState();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const form = useForm({
+    defaultValues: buildDefaultValues(user),
+    errors: serverErrors,
+  });
+
+  function needsConfirmation(values) {
+    return willResetVerification(user.firm, buildProfileInput(values).firm);
+  }
+
+  function showFailure(error, values) {
+    if (error.fields) {
+      setServerErrors(buildFormErrors(error.fields, values));
+      return;
+    }
+    showFailureToast(error, {
+      title: t('saveFailed.title'),
+      message: t('saveFailed.message'),
+      // A reset that the user has confirmed is not asked about again.
+      onRetry: needsConfirmation(values) ? confirmReset : submitForm,
+    });
+  }
+
+  function saveValues(values) {
+    hideToast();
+    saveMutation.mutate(buildProfileInput(values), {
+      onSuccess: onSaved,
+      onError: error => showFailure(error, values),
+    });
+  }
+
+  function submitForm() {
+    return form.handleSubmit(values => {
+      Keyboard.dismiss();
+      if (needsConfirmation(values)) {
+        setIsConfirmingReset(true);
+      } else {
+        saveValues(values);
+      }
+    })();
+  }
+
+  function confirmReset() {
+    setIsConfirmingReset(false);
+    return form.handleSubmit(saveValues)();
+  }
+
+  return {
+    form,
+    submitForm,
+    isSaving: saveMutation.isPending,
+    isSaved: saveMutation.isSuccess,
+    resetConfirmation: {
+      isVisible: isConfirmingReset,
+      onConfirm: confirmReset,
+      onClose: () => setIsConfirmingReset(false),
+    },
+  };
+}
