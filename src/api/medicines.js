@@ -1,11 +1,16 @@
+/** @import * as Schema from './schema' */
+
+/** @returns {Promise<Schema.SearchResultsOutput>} */
 export function searchMedicines(httpClient, searchText, { signal }) {
   return httpClient.get('/medicines', { params: { q: searchText }, signal });
 }
 
+/** @returns {Promise<Schema.MedicineDetailOutput>} */
 export function fetchMedicine(httpClient, medicineId, { signal }) {
   return httpClient.get(`/medicines/${medicineId}`, { signal });
 }
 
+/** @returns {Promise<Schema.PageSubstituteOutput>} */
 export function fetchSubstitutes(
   httpClient,
   medicineId,
@@ -17,6 +22,7 @@ export function fetchSubstitutes(
   });
 }
 
+/** @returns {Promise<Schema.MedicineStockistsOutput>} */
 export function fetchMedicineStockists(
   httpClient,
   medicineId,

@@ -13,6 +13,7 @@ import {
   spacing,
   textVariants,
 } from '../styles/tokens';
+import FieldError from './FieldError';
 import Typography from './Typography';
 
 const RAISED_LABEL_SCALE =
@@ -76,17 +77,7 @@ export default function FieldFrame({
           </Typography>
         </Animated.View>
       </View>
-      {Boolean(error) && (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          weight="bold"
-          color="danger"
-          style={styles.message}
-        >
-          {error}
-        </Typography>
-      )}
+      <FieldError message={error} style={styles.message} />
       {!error && Boolean(hint) && (
         <Typography
           variant="caption"

@@ -1,8 +1,11 @@
 import { Children } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../styles/theme';
 import { shadows, spacing } from '../styles/tokens';
+
+// Above this scale, a button label no longer fits half of a small screen.
+const MAX_ROW_FONT_SCALE = 1.5;
 
 /**
  * Pinned actions for the `footer` of a Screen. `isRow` gives its children equal
@@ -16,11 +19,12 @@ export default function FooterBar({
   children,
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.bar, !isFlat && shadows.bar, style]}>
       {notice && <View style={styles.notice}>{notice}</View>}
-      {isRow ? (
+      {isRow && fontScale <= MAX_ROW_FONT_SCALE ? (
         <View style={styles.row}>
           {Children.map(
             children,

@@ -53,6 +53,7 @@ function CitySearch({ selectedCityId, onSelect }) {
   return (
     <>
       <SearchBar
+        autoFocus
         value={text}
         onChangeText={setText}
         placeholder={t('cityPicker.placeholder')}

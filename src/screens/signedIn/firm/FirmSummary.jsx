@@ -9,12 +9,14 @@ import ListItem from '../../../components/ListItem';
 import Typography from '../../../components/Typography';
 import VerifiedBadge from '../../../components/VerifiedBadge';
 import { spacing } from '../../../styles/tokens';
+import { formatAddressLines } from '../../../utils/formatAddressLines';
 import { formatPhone } from '../../../utils/formatPhone';
 
 const AVATAR_SIZE = 72;
 
 export default function FirmSummary({ firm, isOwn }) {
   const { t } = useTranslation('firm');
+  const [streetLine, cityLine] = formatAddressLines(firm);
 
   return (
     <>
@@ -42,8 +44,8 @@ export default function FirmSummary({ firm, isOwn }) {
           isLast={false}
         />
         <ListItem
-          title={[firm.address, firm.area].filter(Boolean).join(', ')}
-          subtitle={`${firm.city}, ${firm.state} ${firm.pin}`}
+          title={streetLine}
+          subtitle={cityLine}
           leading={<IconTile icon="location-outline" />}
           isFirst={false}
         />

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   medicine: { flex: 1 },
-  chip: { maxWidth: '42%' },
+  chip: { maxWidth: '46%' },
 });

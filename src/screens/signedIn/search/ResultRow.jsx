@@ -41,12 +41,14 @@ function ResultRow({ medicine, searchText, isFirst, isLast, onPress }) {
             searchText={searchText}
             style={styles.fill}
           />
-          <Typography variant="caption" color="textSupporting">
-            {t('mrp')}
-          </Typography>
-          <Typography variant="label" weight="black">
-            {formatRupees(medicine.mrpPaise)}
-          </Typography>
+          <View style={styles.price}>
+            <Typography variant="caption" color="textSupporting">
+              {t('mrp')}
+            </Typography>
+            <Typography variant="label" weight="black">
+              {formatRupees(medicine.mrpPaise)}
+            </Typography>
+          </View>
         </View>
         <View style={styles.line}>
           <Typography style={styles.fill}>
@@ -79,7 +81,14 @@ export default memo(ResultRow);
 const styles = StyleSheet.create({
   tile: { alignSelf: 'flex-start', marginTop: spacing.xs },
   details: { flex: 1, gap: spacing.xs / 2 },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  fill: { flex: 1, marginRight: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  // With large text, the price wraps below instead of squeezing the name.
+  fill: { flexGrow: 1, flexBasis: '50%' },
+  price: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   pack: { maxWidth: '40%' },
 });

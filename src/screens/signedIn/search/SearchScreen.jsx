@@ -35,7 +35,8 @@ export default function SearchScreen({ navigation, route }) {
     }
     setText(normalizeSearchText(prefillText));
     if (prefillText === '') {
-      inputRef.current.focus();
+      // The input cannot take focus until its tab is attached to the window.
+      requestAnimationFrame(() => inputRef.current?.focus());
     }
     // Cleared, so that scanning the same pack again prefills again.
     navigation.setParams({ query: undefined });
