@@ -1,14 +1,82 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { fetchStockSummary } from '../api/stock';
+import {
+  addListing,
+  confirmStock,
+  fetchStock,
+  removeListing,
+  saveImport,
+} from '../api/stock';
+import { updateCachedPages } from './pageCache';
 import { queryKeys } from './queryKeys';
 import { useHttpClient } from './useHttpClient';
+import { usePaginatedQuery } from './usePaginatedQuery';
+
+const STOCK_DEPENDENT_KEYS = [
+  queryKeys.stockSummary(),
+  queryKeys.medicineStockists(),
+  queryKeys.companyStockists(),
+];
+
+export function useStockList(searchText) {
+  const httpClient = useHttpClient();
+  return usePaginatedQuery({
+    queryKey: queryKeys.stock(searchText),
+    fetchPage: page => fetchStock(httpClient, searchText, page),
+  });
+}
 
 /** A query of the stock list's `{totalCount, updatedAt}`. */
 export function useStockSummary() {
   const httpClient = useHttpClient();
   return useQuery({
     queryKey: queryKeys.stockSummary(),
-    queryFn: ({ signal }) => fetchStockSummary(httpClient, { signal }),
+    queryFn: ({ signal }) => fetchStock(httpClient, '', { limit: 1, signal }),
   });
+}
+
+function refetchListings(queryClient) {
+  queryClient.invalidateQueries({ queryKey: queryKeys.stock() });
+}
+
+function removeCachedListing(queryClient, medicineId) {
+  updateCachedPages(queryClient, queryKeys.stock(), page => ({
+    ...page,
+    items: page.items.filter(({ medicine }) => medicine.id !== medicineId),
+    totalCount: page.totalCount - 1,
+  }));
+}
+
+function useStockMutation(sendRequest, updateListings = refetchListings) {
+  const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: variables => sendRequest(httpClient, variables),
+    onSuccess(_response, variables) {
+      updateListings(queryClient, variables);
+      STOCK_DEPENDENT_KEYS.forEach(queryKey =>
+        queryClient.invalidateQueries({ queryKey }),
+      );
+    },
+  });
+}
+
+/** The mutation takes the medicine's ID. */
+export function useAddListing() {
+  return useStockMutation(addListing);
+}
+
+/** The mutation takes the medicine's ID. */
+export function useRemoveListing() {
+  return useStockMutation(removeListing, removeCachedListing);
+}
+
+export function useConfirmStock() {
+  return useStockMutation(confirmStock);
+}
+
+/** The mutation takes `{medicineIds, mappings, replacesList}`. */
+export function useSaveImport() {
+  return useStockMutation(saveImport);
 }
