@@ -86,7 +86,7 @@ class Composition:
     """`domperidone:30mg+pantoprazole:40mg`, or None when a strength is missing."""
 
 
-# A national catalogue repeats about 12,000 compositions.
+# Most rows of a catalogue repeat an earlier composition.
 @lru_cache(maxsize=16_384)
 def parse_composition(text: str) -> Composition:
     parts = PLUS_OUTSIDE_BRACKETS.split(" ".join(text.split()))

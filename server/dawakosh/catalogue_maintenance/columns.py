@@ -83,12 +83,13 @@ def _map_columns(header_cells: list[str]) -> CatalogueColumns:
         for index, header in enumerate(headers)
         if (match := NUMBERED_COMPOSITION_HEADER.fullmatch(header))
     }
-    if "composition" in index_by_field:
-        if index_by_salt_number and 1 not in index_by_salt_number:
-            # In "Salt, Salt 2" the unnumbered column holds only the first salt.
-            index_by_salt_number[1] = index_by_field.pop("composition")
-        else:
+    if index_by_salt_number and "composition" in index_by_field:
+        is_composition_header = "composition" in headers[index_by_field["composition"]]
+        if is_composition_header and {1, 2} <= index_by_salt_number.keys():
             index_by_salt_number.clear()
+        else:
+            # In "Salt, Salt 2" the unnumbered column holds only the first salt.
+            index_by_salt_number[-1] = index_by_field.pop("composition")
     salt_indexes = [index for _, index in sorted(index_by_salt_number.items())]
     return CatalogueColumns(header_cells, index_by_field, salt_indexes)
 

@@ -12,6 +12,7 @@ from dawakosh.core.spreadsheets import (
     MEGABYTE,
     SpreadsheetError,
     SpreadsheetLimits,
+    SpreadsheetRows,
     read_spreadsheet_rows,
 )
 
@@ -22,24 +23,23 @@ class CatalogueFileParser:
     """Iterating over `valid_rows` parses the file and updates the counts and `errors`."""
 
     def __init__(self, content: bytes, limits: SpreadsheetLimits = CATALOGUE_LIMITS) -> None:
-        self._limits = limits
-        self._spreadsheet_rows = read_spreadsheet_rows(content, limits)
-        self._columns = find_columns(self._spreadsheet_rows)
+        rows = read_spreadsheet_rows(content, limits)
+        self._columns = find_columns(rows)
+        self.estimated_row_count = rows.estimated_row_count - rows.consumed_row_count
+        limits.check_data_row_count(self.estimated_row_count)
         self._row_number_by_identity: dict[str, int] = {}
-        self.valid_rows = self._parse_rows()
-        self.estimated_row_count = self._spreadsheet_rows.estimated_row_count
+        self.valid_rows = self._parse_rows(rows)
         self.row_count = 0
         self.skipped_count = 0
         self.incomplete_composition_count = 0
         self.errors: list[CatalogueRowErrorOutput] = []
 
-    def _parse_rows(self) -> Iterator[CatalogueRow]:
-        for spreadsheet_row in self._spreadsheet_rows:
+    def _parse_rows(self, spreadsheet_rows: SpreadsheetRows) -> Iterator[CatalogueRow]:
+        for spreadsheet_row in spreadsheet_rows:
             # Paginated and concatenated exports repeat the header.
             if spreadsheet_row.cells == self._columns.header_cells:
                 continue
             self.row_count += 1
-            self._limits.check_data_row_count(self.row_count)
             try:
                 row = parse_row(spreadsheet_row, self.row_count, self._columns)
                 self._register_identity(row, spreadsheet_row.number)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -10,6 +10,7 @@ from dawakosh.catalogue.schemas import MedicineOutput
 from dawakosh.core.pagination import PageRequest, fetch_page
 from dawakosh.core.schemas import Page
 from dawakosh.firms.models import Firm
+from dawakosh.stock.models import StockList
 from dawakosh.stock.queries import build_stocked_condition, build_stockist_count
 from dawakosh.substitutes.schemas import (
     FormGroup,
@@ -58,7 +59,9 @@ async def list_substitutes(
         .where(has_same_form if form_group is FormGroup.SAME else ~has_same_form)
     )
     if stocked_city_id is not None:
-        statement = statement.where(build_stocked_condition(stocked_city_id))
+        # Evaluated once: a city without stockists then needs no probe for each substitute.
+        has_stockists = exists().where(StockList.city_id == stocked_city_id)
+        statement = statement.where(has_stockists, build_stocked_condition(stocked_city_id))
     return await fetch_page(
         session,
         statement,

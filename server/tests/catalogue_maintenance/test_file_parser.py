@@ -57,7 +57,9 @@ def test_mrp_column_outranks_price_column():
     assert row.details.mrp_paise == 13420
 
 
-@pytest.mark.parametrize("salt_headers", [["composition1", "composition2"], ["Salt", "Salt 2"]])
+@pytest.mark.parametrize(
+    "salt_headers", [["composition1", "composition2"], ["Salt", "Salt 2"], ["Salt", "Salt.1"]]
+)
 def test_row_that_fills_last_salt_column_has_no_key(salt_headers):
     rows = [
         [*HEADER[:4], *salt_headers],
@@ -68,6 +70,14 @@ def test_row_that_fills_last_salt_column_has_no_key(salt_headers):
     keys = [row.description.composition_key for row in parse_rows(build_csv(rows))]
 
     assert keys == ["aceclofenac:100mg", None]
+
+
+def test_composition_column_outranks_salt_columns():
+    rows = [[*HEADER, "salt1", "salt2"], [*PANTAVEL, "A 1 mg", "B 2 mg"]]
+
+    [row] = parse_rows(build_csv(rows))
+
+    assert row.description.composition_key == "pantoprazole:40mg"
 
 
 def test_discontinued_medicine_is_inactive():
@@ -119,9 +129,12 @@ def test_unusable_file_names_the_cause(rows, expected_message):
         parse_rows(build_csv(rows))
 
 
-def test_row_limit_counts_data_rows_exactly():
-    parser = CatalogueFileParser(build_csv(TABLE), SpreadsheetLimits(MEGABYTE, max_rows=1))
+def test_accepts_file_at_row_limit():
+    parser = CatalogueFileParser(build_csv([["Title"], *TABLE]), SpreadsheetLimits(MEGABYTE, 2))
 
-    assert next(parser.valid_rows).description.name == "Pantavel 40"
+    assert len(list(parser.valid_rows)) == 2
+
+
+def test_refuses_file_over_row_limit_before_parsing_rows():
     with pytest.raises(SpreadsheetTooLargeError):
-        next(parser.valid_rows)
+        CatalogueFileParser(build_csv(TABLE), SpreadsheetLimits(MEGABYTE, max_rows=1))

@@ -30,6 +30,7 @@ class SpreadsheetRows(Iterator[SpreadsheetRow]):
     ) -> None:
         self._numbered_rows = iter(numbered_rows)
         self.estimated_row_count = estimated_row_count
+        self.consumed_row_count = 0
 
     def __next__(self) -> SpreadsheetRow:
         for number, raw_cells in self._numbered_rows:
@@ -37,6 +38,7 @@ class SpreadsheetRows(Iterator[SpreadsheetRow]):
             while cells and not cells[-1]:
                 cells.pop()
             if cells:
+                self.consumed_row_count += 1
                 return SpreadsheetRow(number, cells)
         raise StopIteration
 
