@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 
 // Both functions compare the listed posts with a newer copy of the first page.
 

@@ -6,7 +6,7 @@ import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import PostCard from './PostCard';
 
-/** A post that is removed while it is listed leaves a notice of its height, so the rows below stay put. */
+/** A post that is removed while it is listed leaves a notice of its height, so the rows below do not move. */
 function FeedRow({ post, ...cardProps }) {
   const { t } = useTranslation('feed');
   const [height, setHeight] = useState();

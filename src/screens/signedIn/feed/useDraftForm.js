@@ -36,6 +36,8 @@ export function useDraftForm({
     mode: 'onChange',
     defaultValues: getFormValues(getDraft()),
   });
+  // Reading a property subscribes to it, so none may be read conditionally.
+  const { errors, isSubmitted, isSubmitting } = formState;
 
   // The request that sent the draft may belong to a form that was closed since.
   const hasDraft = useSelector(state => Boolean(selectDraft(state, draftId)));
@@ -57,7 +59,7 @@ export function useDraftForm({
     return characterCount > 0 || t('draft.required');
   }
 
-  const { field: textField, fieldState } = useController({
+  const { field: textField } = useController({
     control,
     name: 'text',
     rules: { validate: validateText, onChange: saveDraft },
@@ -105,10 +107,9 @@ export function useDraftForm({
     setTag: tagField.onChange,
     counter: t('draft.counter', { characterCount, maxLength }),
     // Clearing the field is no error until the user tries to send it.
-    error:
-      isEmpty && !formState.isSubmitted ? undefined : fieldState.error?.message,
+    error: isEmpty && !isSubmitted ? undefined : errors.text?.message,
     isEmpty,
-    isSending: formState.isSubmitting,
+    isSending: isSubmitting,
     submitDraft: () => submitDraft(),
   };
 }
