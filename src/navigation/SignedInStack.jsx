@@ -61,7 +61,13 @@ export default function SignedInStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       {Object.entries(selectScreens(user)).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          // Closes a route that both sets contain when the set changes.
+          navigationKey={user?.firm ? 'member' : 'setup'}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -5,6 +5,8 @@ const KEY_PREFIX = 'query:';
 // pages of the longest posts stay under 1 MB; Android cannot read 2 MB back.
 const RETENTION_BY_RESOURCE = {
   currentUser: { queryCount: 1 },
+  support: { queryCount: 1 },
+  stockSummary: { queryCount: 1 },
   cities: { queryCount: 5, pageCount: 1 },
   medicineSearch: { queryCount: 20 },
   medicine: { queryCount: 50 },
