@@ -26,6 +26,7 @@ CHOICE_REASONS = (ReviewReason.STRENGTH_MISSING, ReviewReason.SEVERAL_MATCHES)
 MIN_VARIANT_SIMILARITY = 55
 # Nearly every shorter word is one letter away from some brand or variant.
 MIN_MISSPELLED_WORD_LENGTH = 5
+VOWEL_DELETIONS = str.maketrans("", "", "aeiouy")
 
 
 class Match(NamedTuple):
@@ -59,7 +60,7 @@ def suggest_variants(row: NameTerms, brand_candidates: Sequence[Candidate]) -> M
 
 
 def suggest_spellings(row: NameTerms, candidates: Sequence[Candidate]) -> Match:
-    """Offer the medicines that would agree with `row` but for one letter or a leading code."""
+    """Offer the medicines that would agree with `row` but for a misspelling or a leading code."""
     rules = (_has_possible_company, _is_similar_spelling, do_forms_agree, do_strengths_agree)
     spellings = filter_candidates(row, candidates, *rules)
     return request_review(row, spellings, ReviewReason.SPELLING_DIFFERS)
@@ -69,6 +70,15 @@ def drop_leading_code(words: Sequence[str]) -> Sequence[str]:
     """Return the words after a short company code ("KLM NIOCLEAN"), or none without a code."""
     has_code = len(words) > 1 and len(words[0]) < MIN_MISSPELLED_WORD_LENGTH <= len(words[1])
     return words[1:] if has_code else ()
+
+
+def is_misspelling(word: str, other: str) -> bool:
+    """Allow one edit, or two in the vowels of a long word: "MOXAVEN" for "Moxavane"."""
+    length = max(len(word), len(other))
+    edit_count = OSA.distance(word, other)
+    if edit_count == 2 and length >= MIN_DISTINCTIVE_BRAND_LENGTH:
+        return word.translate(VOWEL_DELETIONS) == other.translate(VOWEL_DELETIONS)
+    return edit_count == 1 and length >= MIN_MISSPELLED_WORD_LENGTH
 
 
 def _has_possible_company(row: NameTerms, candidate: Candidate) -> bool:
@@ -82,24 +92,21 @@ def _is_similar_spelling(row: NameTerms, candidate: Candidate) -> bool:
     words = [
         word
         for word in get_identifying_words(row, candidate)
-        if word in required or not _is_misspelling(word, candidate.form)
+        if word in required or not is_misspelling(word, candidate.form)
     ]
     if "".join(required) in ("".join(words), "".join(drop_leading_code(words))):
         return True
     return len(words) == len(required) and all(
-        word == other or _is_misspelling(word, other)
+        word == other or is_misspelling(word, other)
         for word, other in zip(words, required, strict=True)
     )
 
 
-def _is_misspelling(word: str, other: str) -> bool:
-    is_long = max(len(word), len(other)) >= MIN_MISSPELLED_WORD_LENGTH
-    return is_long and OSA.distance(word, other) == 1
-
-
 def _is_variant(row: NameTerms, candidate: Candidate) -> bool:
-    is_same_brand = row.brand == candidate.terms.brand
-    return is_same_brand and _measure_similarity(row, candidate) >= MIN_VARIANT_SIMILARITY
+    if row.brand != candidate.terms.brand:
+        return False
+    is_distinctive = len(row.brand) >= MIN_DISTINCTIVE_BRAND_LENGTH or len(row.words) == 1
+    return is_distinctive or _measure_similarity(row, candidate) >= MIN_VARIANT_SIMILARITY
 
 
 def _measure_similarity(row: NameTerms, candidate: Candidate) -> float:

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dawakosh.catalogue.descriptions import fold_identity_text
-from dawakosh.search.brands import find_similar_brand_keys
+from dawakosh.search.candidates import find_brands_sharing_variants
 from dawakosh.search.keys import fold_ocr_confusions
 from dawakosh.stock_import import lookup
 from dawakosh.stock_import.candidates import Candidate
@@ -19,6 +19,7 @@ from dawakosh.stock_import.reviews import (
     NOT_FOUND,
     Match,
     drop_leading_code,
+    is_misspelling,
     suggest_spellings,
 )
 from dawakosh.stock_import.schemas import ImportPreviewOutput, ImportRowOutput, RowStatus
@@ -82,14 +83,8 @@ async def _match_brands(session: AsyncSession, rows: Rows) -> Matches:
 
 async def _match_similar_brands(session: AsyncSession, rows: Rows) -> Matches:
     brands = {row.brand for row in rows.values() if len(row.brand) >= MIN_MISSPELLED_WORD_LENGTH}
-    similar_keys = await find_similar_brand_keys(session, set(map(fold_ocr_confusions, brands)))
-    brand_keys = {
-        description: {
-            *similar_keys.get(fold_ocr_confusions(row.brand), []),
-            *map(fold_ocr_confusions, drop_leading_code(row.words)[:1]),
-        }
-        for description, row in rows.items()
-    }
+    similar_brands = await find_brands_sharing_variants(await session.connection(), brands)
+    brand_keys = await to_thread(_build_corrected_brand_keys, rows, similar_brands)
     candidates = await _fetch_candidates(session, brand_keys)
     return await to_thread(_apply_matcher, suggest_spellings, rows, candidates)
 
@@ -111,6 +106,18 @@ def _build_brand_keys(row: NameTerms) -> set[str]:
     if len(row.brand) >= MIN_DISTINCTIVE_BRAND_LENGTH:
         brands.update(row.brand[:-length] for length in JOINED_VARIANT_LENGTHS)
     return set(map(fold_ocr_confusions, brands))
+
+
+def _build_corrected_brand_keys(
+    rows: Rows, similar_brands: Mapping[str, set[str]]
+) -> dict[ItemDescription, set[str]]:
+    brand_keys = {}
+    for description, row in rows.items():
+        similar = similar_brands.get(row.brand, set())
+        brands = [brand for brand in similar if is_misspelling(row.brand, brand)]
+        brands += drop_leading_code(row.words)[:1]
+        brand_keys[description] = set(map(fold_ocr_confusions, brands))
+    return brand_keys
 
 
 def _extract_rows(descriptions: Iterable[ItemDescription]) -> Rows:

@@ -81,7 +81,9 @@ async def test_review_row_has_reason_and_candidates(client, member, medicines):
     assert get_candidate_names(row) == ["Pantavel 20 Tablet", "Pantavel 40 Tablet"]
 
 
-@pytest.mark.parametrize("text", ["PANTOVEL 40 TAB", "PANTAVEI 40", "NLG PANTAVEL 40"])
+@pytest.mark.parametrize(
+    "text", ["PANTOVEL 40 TAB", "PANTAVEI 40", "PENTAVIL 40", "PANTAVALE 40", "NLG PANTAVEL 40"]
+)
 async def test_spelling_difference_needs_review(client, member, medicines, text):
     row = await preview_text(client, member, text)
 
