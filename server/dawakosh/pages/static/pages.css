@@ -28,6 +28,7 @@
   --danger-tint: #ffebee;
   --positive: #0f7048;
   --positive-tint: #e8f5e9;
+  --information-tint: #e9f2fc;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -39,10 +40,12 @@
     --card: #222527;
     --canvas: #151718;
     --outline: #80878b;
+    --danger-fill: #cf3434;
     --danger: #ff9c94;
     --danger-tint: #40211f;
     --positive: #74d6a4;
     --positive-tint: #17332a;
+    --information-tint: #1a2c42;
   }
 }
 
@@ -101,6 +104,10 @@ ul {
   padding-left: 20px;
 }
 
+li::marker {
+  color: var(--brand-stroke);
+}
+
 li + li {
   margin-top: 4px;
 }
@@ -113,8 +120,28 @@ summary {
 }
 
 summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
   margin: -12px 0;
-  padding: 12px 0;
+  padding: 12px 4px 12px 0;
+}
+
+summary::-webkit-details-marker {
+  display: none;
+}
+
+summary::after {
+  content: '';
+  width: 7px;
+  height: 7px;
+  border: solid;
+  border-width: 0 2px 2px 0;
+  transform: translateY(-2px) rotate(45deg);
+}
+
+details[open] summary::after {
+  transform: translateY(2px) rotate(-135deg);
 }
 
 details[open] summary {
@@ -155,77 +182,28 @@ nav a {
   font-weight: 700;
 }
 
-.banner.positive {
-  background: var(--positive-tint);
-  color: var(--positive);
-}
-
-.field {
-  position: relative;
-  margin: 20px 0 16px;
-}
-
-.field label {
-  position: absolute;
-  top: -0.6rem;
-  left: 12px;
-  padding: 0 4px;
-  background: var(--card);
-  color: var(--supporting-text);
-  font-size: 0.75rem;
-  font-weight: 700;
-}
-
-.field p {
-  margin: 4px 16px 0;
-  color: var(--danger);
+.banner.information {
+  background: var(--information-tint);
+  color: var(--text);
   font-size: 0.875rem;
+  font-weight: 400;
+}
+
+.receipt {
+  padding: 24px;
+  text-align: center;
+  text-wrap: balance;
+}
+
+.receipt svg {
+  margin-bottom: 8px;
+  border-radius: 50%;
+  background: var(--positive-tint);
+  fill: none;
+  stroke: var(--positive);
+}
+
+.receipt [role='status'] {
+  font-size: 1.125rem;
   font-weight: 700;
-}
-
-input,
-button {
-  width: 100%;
-  min-height: 56px;
-  padding: 0 16px;
-  border: 1px solid var(--outline);
-  border-radius: 12px;
-  background: none;
-  color: inherit;
-  font: inherit;
-}
-
-input[aria-invalid] {
-  border: 2px solid var(--danger);
-}
-
-input:focus {
-  border: 2px solid var(--brand-stroke);
-  outline: none;
-}
-
-form + form {
-  margin-top: 12px;
-}
-
-button {
-  border-color: var(--text);
-  font-weight: 700;
-  cursor: pointer;
-}
-
-button:active {
-  transform: scale(0.98);
-}
-
-button.filled {
-  border: 0;
-  background: var(--brand);
-  color: var(--brand-label);
-}
-
-button.destructive {
-  border: 0;
-  background: var(--danger-fill);
-  color: #ffffff;
 }

@@ -6,6 +6,7 @@
     <title>{% block title %}{% endblock %} · Dawakosh</title>
     <link rel="icon" href="static/logo.svg">
     <link rel="stylesheet" href="static/pages.css">
+    <link rel="stylesheet" href="static/forms.css">
   </head>
   <body>
     <header>
