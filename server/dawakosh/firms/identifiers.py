@@ -1,13 +1,16 @@
 """Licence numbers, GSTIN and PIN code: normalisation and validation."""
 
 import re
+import string
 
+from stdnum import luhn
 from stdnum.in_ import gstin
 
 LICENCE_NUMBER_PATTERN = r"^[A-Z0-9/-]{5,30}$"
 GSTIN_PATTERN = r"^[0-9]{2}[A-Z]{5}[0-9]{4}[A-Z][1-9A-Z]Z[0-9A-Z]$"
 PIN_PATTERN = r"^[1-9][0-9]{5}$"
 
+GSTIN_ALPHABET = string.digits + string.ascii_uppercase
 LICENCE_SEPARATOR_PATTERN = re.compile(r"(?:[^\w/]|_)+")
 
 
@@ -26,9 +29,11 @@ def parse_licence_number(text: str) -> str:
 
 
 def parse_gstin(text: str) -> str:
-    if not gstin.is_valid(text):
+    # Not gstin.is_valid, whose list of state codes lacks Ladakh (38).
+    number = gstin.compact(text)
+    if not (re.fullmatch(GSTIN_PATTERN, number) and luhn.is_valid(number, GSTIN_ALPHABET)):
         raise ValueError("This GSTIN is not valid. Check all 15 characters")
-    return gstin.compact(text)
+    return number
 
 
 def parse_pin(text: str) -> str:

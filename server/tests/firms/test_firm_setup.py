@@ -77,6 +77,7 @@ async def test_member_cannot_overwrite_another_firm(client, submit_setup, member
         ("licenceNumbers", ["20B:123/AP/KM(K)2020/W"], ["20B-123/AP/KM-K-2020/W"]),
         ("licenceNumbers", ["(21B - 4455).", "21b 4455"], ["21B-4455"]),
         ("gstin", " 27aapfu0939f1zv ", "27AAPFU0939F1ZV"),
+        ("gstin", "38AAPFU0939F1ZS", "38AAPFU0939F1ZS"),
         ("gstin", " ", None),
         ("phone", "020 2445 0000", "+912024450000"),
         ("phone", "1800 123 4567", "18001234567"),
@@ -104,6 +105,7 @@ async def test_input_is_normalised(submit_setup, field, value, expected_value):
         ("gstin", "27AAPFU0939F1Z", "firm.gstin"),
         ("gstin", "27AAPFU0939F1ZX", "firm.gstin"),
         ("phone", "24450", "firm.phone"),
+        ("phone", "+91 009000000001", "firm.phone"),
     ],
 )
 async def test_invalid_input_is_field_error(submit_setup, field, value, expected_path):
