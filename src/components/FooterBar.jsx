@@ -22,7 +22,7 @@ export default function FooterBar({
   const { fontScale } = useWindowDimensions();
 
   return (
-    <View style={[styles.bar, !isFlat && shadows.bar, style]}>
+    <View style={[styles.bar, !isFlat && styles.raised, style]}>
       {notice && <View style={styles.notice}>{notice}</View>}
       {isRow && fontScale <= MAX_ROW_FONT_SCALE ? (
         <View style={styles.row}>
@@ -45,6 +45,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.md,
     backgroundColor: colors.card,
   },
+  // The border marks the edge in the dark scheme, which hides the shadow.
+  raised: { ...shadows.bar, borderTopWidth: 1, borderTopColor: colors.divider },
   notice: { marginBottom: -spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cell: { flex: 1 },
