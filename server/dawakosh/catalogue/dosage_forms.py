@@ -53,6 +53,9 @@ _FORM_PHRASES = "|".join(re.escape(spelling) for spelling in FORM_BY_SPELLING if
 # One lower-case word, or a form that is spelt as two.
 WORD_PATTERN = re.compile(rf"(?:{_FORM_PHRASES})\b|[a-z]+")
 
+# Spellings that say more than their canonical form: not every injection is a vaccine.
+SPECIFIC_FORM_SPELLINGS = frozenset({"vaccine", "penfill", "cartridge", "expectorant", "gargle"})
+
 # Words that narrow a form: "Eye Drop", "Dry Syrup", "Powder for Injection".
 FORM_QUALIFIERS = frozenset(
     {"oral", "eye", "ear", "nasal", "ophthalmic", "opthalmic", "dental", "mouth", "topical"}

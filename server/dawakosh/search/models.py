@@ -4,7 +4,7 @@ from enum import IntEnum
 from typing import Annotated, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, SmallInteger, Text, text
+from sqlalchemy import BigInteger, Index, SmallInteger, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dawakosh.core.database import Base
@@ -51,9 +51,8 @@ class SearchEntry(Base):
         ),
     )
 
-    medicine_id: Mapped[UUID] = mapped_column(
-        ForeignKey("medicines.id", ondelete="CASCADE"), primary_key=True
-    )
+    # No foreign key: medicines are never deleted, and its check would lock each imported row.
+    medicine_id: Mapped[UUID] = mapped_column(primary_key=True)
     kind: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
     search_key: Mapped[Key] = mapped_column(primary_key=True)
     brand_key: Mapped[Key]

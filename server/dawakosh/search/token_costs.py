@@ -7,7 +7,12 @@ from itertools import takewhile
 
 from rapidfuzz.distance import OSA
 
-from dawakosh.catalogue.dosage_forms import DESCRIPTIVE_WORDS, are_forms_related, find_dosage_form
+from dawakosh.catalogue.dosage_forms import (
+    DESCRIPTIVE_WORDS,
+    SPECIFIC_FORM_SPELLINGS,
+    are_forms_related,
+    find_dosage_form,
+)
 from dawakosh.catalogue.name_parser import (
     ParsedName,
     Quantity,
@@ -66,7 +71,7 @@ def _get_unmatched_penalty(
         case TokenKind.UNIT if _has_conflicting_unit(query, entry, name):
             return weights.DIFFERENT_UNIT, Severity.DIFFERENCE
         case TokenKind.FORM:
-            return _get_form_penalty(query.name.form or find_dosage_form(token.text), entry.form)
+            return _get_form_penalty(token.text, query, entry.form)
         case TokenKind.QUALIFIER:
             severity = Severity.DIFFERENCE if name.form_qualifiers else Severity.PREFERENCE
             return weights.UNMATCHED_QUALIFIER, severity
@@ -152,8 +157,9 @@ def _convert_to_milligrams(strength: Quantity) -> Decimal:
     return strength.value * _MILLIGRAMS_BY_UNIT.get(strength.unit, 1)
 
 
-def _get_form_penalty(stated_form: str, actual_form: str) -> Penalty:
-    if stated_form == actual_form:
+def _get_form_penalty(spelling: str, query: Query, actual_form: str) -> Penalty:
+    stated_form = query.name.form or find_dosage_form(spelling)
+    if stated_form == actual_form and spelling not in SPECIFIC_FORM_SPELLINGS:
         return _NO_PENALTY
-    is_related = are_forms_related(stated_form, actual_form)
+    is_related = stated_form == actual_form or are_forms_related(stated_form, actual_form)
     return weights.RELATED_FORM if is_related else weights.DIFFERENT_FORM, Severity.DIFFERENCE

@@ -12,12 +12,7 @@ KEY_TYPE = sa.Text(collation="C")
 def upgrade() -> None:
     op.create_table(
         "search_entries",
-        sa.Column(
-            "medicine_id",
-            sa.Uuid,
-            sa.ForeignKey("medicines.id", ondelete="CASCADE"),
-            primary_key=True,
-        ),
+        sa.Column("medicine_id", sa.Uuid, primary_key=True),
         sa.Column("kind", sa.SmallInteger, primary_key=True),
         sa.Column("search_key", KEY_TYPE, primary_key=True),
         sa.Column("brand_key", KEY_TYPE, nullable=False),

@@ -25,6 +25,7 @@ EXACT_CASES = [
     ("GLYCOMET SR 500", ["Glycomet 500 Tablet"], "Glycomet 500mg Tablet SR"),
     ("monocef 1000", ["Monocef 500mg Injection"], "Monocef 1gm Injection"),
     ("ciplox ear drops", ["Ciplox Eye Drop"], "Ciplox Ear Drop"),
+    ("rabies vaccine", ["Rabies Injection"], "Rabies Vaccine Adult"),
     ("mixtard 30", ["Human Mixtard 50 Injection"], "Human Mixtard 30 Injection"),
     ("t bact", ["T Beta Ointment"], "T-Bact 2% Ointment"),
     ("ci", ["Clavam 625 Tablet"], "Cilacar 10 Tablet"),
