@@ -131,6 +131,21 @@ describe('the end of a login', () => {
     expect(await app.tokenStorage.loadTokens()).toBeNull();
   });
 
+  it('revokes the login on the server', async () => {
+    const app = await renderApp({ member: await createMember() });
+    const { accessToken } = await app.tokenStorage.loadTokens();
+    const headers = { Authorization: `Bearer ${accessToken}` };
+    await app.openTab('Profile');
+
+    await pressButton(app, 'Sign out');
+    await pressButton(app, 'Yes, sign out');
+
+    await waitFor(async () => {
+      const response = await fetch(`${process.env.API_URL}/me`, { headers });
+      expect(response.status).toBe(401);
+    });
+  });
+
   it('follows a revocation on the server', async () => {
     const member = await createMember();
     const app = await renderApp({ member });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createCompany,
@@ -7,9 +7,15 @@ import {
 } from '../../dev/testing/factories';
 import { renderApp } from '../support/renderApp';
 
-// A socket that connects causes refetches at random times, unrelated to a scan.
-class PendingWebSocket {
-  close() {}
+// Home requests these at times that do not depend on a scan.
+const BACKGROUND_REQUESTS = [
+  'GET /me',
+  'GET /notifications',
+  'PUT /me/device-token',
+];
+
+function isCausedByScan({ method, path, search }) {
+  return !BACKGROUND_REQUESTS.includes(`${method} ${path}${search}`);
 }
 
 it('searches for the tapped text and sends nothing else', async () => {
@@ -17,20 +23,14 @@ it('searches for the tapped text and sends nothing else', async () => {
   await createMedicine({ name: 'Paracip 500 Tablet', company });
   const { getRequests, openTab, user } = await renderApp({
     member: await createMember(),
-    WebSocket: PendingWebSocket,
   });
-  await waitFor(() => {
-    expect(getRequests('GET /notifications')).toHaveLength(1);
-    expect(getRequests('PUT /me/device-token')).toHaveLength(1);
-  });
-  const startupRequestCount = getRequests().length;
 
   await openTab('Scan');
   await user.press(await screen.findByRole('button', { name: 'PARACIP 500' }));
 
   expect(await screen.findByText(company.name)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('PARACIP 500')).toBeOnTheScreen();
-  expect(getRequests().slice(startupRequestCount)).toMatchObject([
+  expect(getRequests().filter(isCausedByScan)).toMatchObject([
     { method: 'GET', path: '/medicines', query: { q: 'PARACIP 500' } },
   ]);
 });
