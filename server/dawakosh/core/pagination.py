@@ -1,11 +1,11 @@
 """Keyset pagination. A cursor encodes the sort values of a page's last row."""
 
 import base64
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Hashable, Sequence
 from dataclasses import dataclass
 from functools import cache
 from types import GenericAlias
-from typing import Any
+from typing import Any, cast
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
@@ -39,7 +39,9 @@ async def fetch_page(
     `sort_columns` must be non-null and unique together. `build_item` receives the values that
     `statement` selects, as positional arguments.
     """
-    cursor_columns = [column.label(f"sort_{index}") for index, column in enumerate(sort_columns)]
+    cursor_columns: list[Label[Any]] = [
+        column.label(f"sort_{index}") for index, column in enumerate(sort_columns)
+    ]
     if page_request.cursor:
         sort_key = tuple_(*sort_columns)
         last_key = _decode_cursor(page_request.cursor, cursor_columns)
@@ -66,9 +68,9 @@ def _encode_cursor(sort_values: Sequence[object]) -> str:
 
 
 def _decode_cursor(cursor: str, columns: Sequence[Label[Any]]) -> tuple[object, ...]:
-    adapter = _get_cursor_adapter(tuple(column.type.python_type for column in columns))
+    key_type = GenericAlias(tuple, tuple(column.type.python_type for column in columns))
     try:
-        return adapter.validate_json(base64.urlsafe_b64decode(cursor))
+        return _get_cursor_adapter(key_type).validate_json(base64.urlsafe_b64decode(cursor))
     except ValueError as error:
         raise InvalidInputError(
             "This page is not valid. Refresh the list.", field="cursor"
@@ -76,5 +78,5 @@ def _decode_cursor(cursor: str, columns: Sequence[Label[Any]]) -> tuple[object, 
 
 
 @cache
-def _get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[object, ...]]:
-    return TypeAdapter(GenericAlias(tuple, value_types))
+def _get_cursor_adapter(key_type: Hashable) -> TypeAdapter[tuple[object, ...]]:
+    return TypeAdapter(cast(type[tuple[object, ...]], key_type))

@@ -1,13 +1,10 @@
 """Typed settings. Only the entry points read them from the environment."""
 
-from pydantic import BaseModel, ConfigDict, Field, PositiveInt, SecretStr
+from pydantic import BaseModel, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings
 
 
 class DatabaseSettings(BaseModel):
-    # Validation errors are printed at start-up, and the inputs contain secrets.
-    model_config = ConfigDict(hide_input_in_errors=True)
-
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 
 
