@@ -57,14 +57,12 @@ def build_salt_entries(medicine_id: str, salt_names: list[str], strength: str) -
     return list({fold_ocr_confusions(entry.spelling): entry for entry in entries}.values())
 
 
-def group_brands_by_variant(brands: Iterable[str]) -> dict[str, str]:
-    """Map each deletion variant to the `brands` that have it, each preceded by a space."""
-    brands_by_variant: defaultdict[str, str] = defaultdict(str)
+def append_brand_variants(brands_by_variant: defaultdict[str, str], brands: Iterable[str]) -> None:
+    """Append a space and each of `brands` to the value of each of its deletion variants."""
     for brand in brands:
         list_item = f" {brand}"
         for variant in build_stored_variants(brand):
             brands_by_variant[variant] += list_item
-    return brands_by_variant
 
 
 def _find_searchable_second_word(name: ParsedName) -> str | None:

@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+from collections import defaultdict
 from collections.abc import Callable, Iterable, Sequence
 from operator import attrgetter
 from typing import Any
@@ -12,15 +13,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dawakosh.search.entries import (
     EntryText,
+    append_brand_variants,
     build_name_entries,
     build_salt_entries,
-    group_brands_by_variant,
 )
 from dawakosh.search.keys import OCR_CONFUSED_CHARACTERS, OCR_FOLDED_CHARACTERS
 from dawakosh.search.models import EntryKind
 
-# A batch needs about 500 MB. Smaller batches are slower, because each rewrites shared variants.
-MEDICINE_BATCH_SIZE = 300_000
+MEDICINE_BATCH_SIZE = 30_000
 MIN_MEDICINE_COUNT_TO_ANALYSE = 1000
 
 # Salt entries are shared, so two writers must not rebuild them at once. Readers never wait.
@@ -32,9 +32,11 @@ _DELETE_MEDICINE_ENTRIES = text("""
     RETURNING salt_group
 """)
 
+# A join keeps the order of the IDs, which after an import is the order of the rows on disk.
 _SELECT_ACTIVE_NAMES = text("""
-    SELECT id::text, name FROM medicines
-    WHERE active AND id IN (SELECT json_array_elements_text(:medicine_ids)::uuid)
+    SELECT id::text, name
+    FROM json_array_elements_text(:medicine_ids) AS requested(medicine_id)
+    JOIN medicines ON id = medicine_id::uuid AND active
 """)
 
 _DELETE_SALT_ENTRIES = text(f"""
@@ -95,10 +97,7 @@ _UPSERT_VARIANTS = text("""
 async def index_medicines(session: AsyncSession, medicine_ids: Sequence[UUID]) -> None:
     """Re-index `medicine_ids` from their flushed rows, in the caller's transaction."""
     await session.execute(_LOCK_INDEX)
-    salt_groups: set[int] = set()
-    for start in range(0, len(medicine_ids), MEDICINE_BATCH_SIZE):
-        batch_ids = medicine_ids[start : start + MEDICINE_BATCH_SIZE]
-        salt_groups |= await _replace_name_entries(session, batch_ids)
+    salt_groups = await _replace_name_entries(session, medicine_ids)
     if len(medicine_ids) >= MIN_MEDICINE_COUNT_TO_ANALYSE:
         await session.execute(text("ANALYZE search_entries, search_brand_variants"))
     await _replace_salt_entries(session, salt_groups)
@@ -106,7 +105,7 @@ async def index_medicines(session: AsyncSession, medicine_ids: Sequence[UUID]) -
 
 async def _replace_name_entries(session: AsyncSession, medicine_ids: Sequence[UUID]) -> set[int]:
     """Return the salt groups that `medicine_ids` left or joined."""
-    hex_ids = [medicine_id.hex for medicine_id in medicine_ids]
+    hex_ids = list(dict.fromkeys(medicine_id.hex for medicine_id in medicine_ids))
     old_groups = await _execute_with_arrays(session, _DELETE_MEDICINE_ENTRIES, medicine_ids=hex_ids)
     names = await _execute_with_arrays(session, _SELECT_ACTIVE_NAMES, medicine_ids=hex_ids)
     return {*old_groups.scalars(), *await _add_entries(session, build_name_entries, names)}
@@ -122,27 +121,36 @@ async def _replace_salt_entries(session: AsyncSession, salt_groups: set[int]) ->
 
 
 async def _add_entries(
-    session: AsyncSession,
-    build_entries: Callable[..., list[EntryText]],
-    rows: Iterable[Sequence[Any]],
+    session: AsyncSession, build_entries: Callable[..., list[EntryText]], rows: Result[Any]
 ) -> set[int]:
     """Store `build_entries(*row)` for each of `rows`, and return the entries' salt groups."""
     # A text without Latin letters or digits has an empty brand, which would begin every query.
-    entries = await asyncio.to_thread(
-        lambda: [entry for row in rows for entry in build_entries(*row) if entry.brand]
+    batches = (
+        [entry for row in row_batch for entry in build_entries(*row) if entry.brand]
+        for row_batch in rows.partitions(MEDICINE_BATCH_SIZE)
     )
-    columns = {field: map(attrgetter(field), entries) for field in EntryText._fields}
-    brands = sorted({entry.brand for entry in entries})
-    new_brands = await _execute_with_arrays(session, _INSERT_NEW_BRANDS, brands=brands)
-    # Python computes the variants while PostgreSQL stores the entries.
-    salt_groups, brands_by_variant = await asyncio.gather(
-        _execute_with_arrays(session, _INSERT_ENTRIES, **columns),
-        asyncio.to_thread(group_brands_by_variant, new_brands.scalars()),
-    )
+
+    def build_next_batch() -> list[EntryText] | None:
+        return next(batches, None)
+
+    salt_groups: set[int] = set()
+    brands_by_variant: defaultdict[str, str] = defaultdict(str)
+    entries = await asyncio.to_thread(build_next_batch)
+    while entries is not None:
+        brands = sorted({entry.brand for entry in entries})
+        new_brands = await _execute_with_arrays(session, _INSERT_NEW_BRANDS, brands=brands)
+        columns = {field: map(attrgetter(field), entries) for field in EntryText._fields}
+        # Python works while PostgreSQL stores this batch; each takes about as long.
+        batch_groups, _, entries = await asyncio.gather(
+            _execute_with_arrays(session, _INSERT_ENTRIES, **columns),
+            asyncio.to_thread(append_brand_variants, brands_by_variant, new_brands.scalars()),
+            asyncio.to_thread(build_next_batch),
+        )
+        salt_groups.update(batch_groups.scalars())
     await _execute_with_arrays(
         session, _UPSERT_VARIANTS, variants=brands_by_variant, brands=brands_by_variant.values()
     )
-    return set(salt_groups.scalars())
+    return salt_groups
 
 
 async def _execute_with_arrays(

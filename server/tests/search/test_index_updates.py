@@ -1,5 +1,6 @@
 import pytest
 
+from dawakosh.catalogue_maintenance.importer import import_catalogue_file
 from tests.factories.catalogue import create_medicine
 
 
@@ -95,3 +96,18 @@ async def test_name_without_latin_letters_matches_no_other_query(session, search
     await create_medicine(session, "डोलो")
 
     assert await search_names("syrup 10 ml 10 ml") == []
+
+
+async def test_import_of_several_batches_indexes_every_row(
+    session, clock, search_names, monkeypatch
+):
+    monkeypatch.setattr("dawakosh.search.index.MEDICINE_BATCH_SIZE", 2)
+    names = ["Pacimol Tablet", "Pacimox Tablet", "Pacimoz Tablet"]
+    rows = [f"{name},Nilgiri Remedies,strip of 10 tablets,30,Paracetamol 650 mg" for name in names]
+    content = "\n".join(["name,company,pack,mrp,composition", *rows]).encode()
+
+    await import_catalogue_file(session, content, clock.now)
+    await session.commit()
+
+    assert await search_names("pacimok") == names
+    assert await search_names("paracetamol") == names
