@@ -51,13 +51,7 @@ export const fonts = {
 };
 
 function createTextStyle(fontSize, lineHeight, fontFamily) {
-  // Lato's "ti" and "tt" ligatures blur the spelling of a medicine name.
-  return {
-    fontSize,
-    lineHeight,
-    fontFamily,
-    fontVariant: 'no-common-ligatures',
-  };
+  return { fontSize, lineHeight, fontFamily };
 }
 
 export const textVariants = {
