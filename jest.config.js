@@ -9,7 +9,7 @@ const UNCOMPILED_PACKAGES = [
   'react-redux',
 ];
 const UNIT_TEST_DIRECTORIES =
-  '__tests__/(components|services|store|styles|utils)/';
+  '__tests__/(cache|components|services|store|styles|utils)/';
 
 const sharedConfig = {
   preset: '@react-native/jest-preset',

@@ -6,11 +6,8 @@ import { createMedicine, createMember } from '../dev/testing/factories';
 import { publishPost } from '../dev/testing/feedFactories';
 import { revokeLogin } from '../src/api/auth';
 import { advanceClock } from './support/advanceClock';
-import {
-  enterSearchText,
-  openMedicine,
-  pressButton,
-} from './support/directorySteps';
+import { enterSearchText, openMedicine } from './support/directorySteps';
+import { pressButton } from './support/inputSteps';
 import { renderApp } from './support/renderApp';
 import { signIn } from './support/signInSteps';
 
@@ -170,7 +167,7 @@ describe('the end of a login', () => {
     );
 
     await app.services.httpClient.session.end();
-    await signIn(app.user, nextMember.phone);
+    await signIn(app, nextMember.phone);
     releaseResponses();
 
     await waitFor(() => expect(app.getStoredText()).toContain(nextMember.id));

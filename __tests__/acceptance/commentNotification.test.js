@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { addComment, createFeedMembers } from '../../dev/testing/feedFactories';
 import { fetchPosts } from '../../src/api/posts';
-import { pressButton } from '../support/directorySteps';
 import { renderCompose } from '../support/feedSteps';
+import { pressButton } from '../support/inputSteps';
 
 it('counts a comment and notifies the author of the post', async () => {
   const { reader, author } = await createFeedMembers();

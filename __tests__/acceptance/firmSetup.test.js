@@ -5,7 +5,7 @@ import {
   renderFilledFirmSetup,
   SAVE_REQUEST,
 } from '../support/accountSteps';
-import { pressButton } from '../support/directorySteps';
+import { pressButton } from '../support/inputSteps';
 
 it('shows "Licence number required" and saves nothing without a licence number', async () => {
   const { app, member } = await renderFilledFirmSetup({

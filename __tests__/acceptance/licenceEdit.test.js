@@ -4,9 +4,9 @@ import {
   createFeedMembers,
   publishPost,
 } from '../../dev/testing/feedFactories';
-import { fetchSavedFirm, fillFields } from '../support/accountSteps';
-import { pressButton } from '../support/directorySteps';
+import { fetchSavedFirm } from '../support/accountSteps';
 import { renderFeed } from '../support/feedSteps';
+import { fillFields, pressButton } from '../support/inputSteps';
 
 it('makes a verified firm pending and hides compose after a licence edit', async () => {
   const { reader, author } = await createFeedMembers();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember } from '../../dev/testing/factories';
-import { pressButton } from '../support/directorySteps';
 import { renderFeed } from '../support/feedSteps';
+import { pressButton } from '../support/inputSteps';
 
 it('disables Compose while offline', async () => {
   const app = await renderFeed(await createMember());

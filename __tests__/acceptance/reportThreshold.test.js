@@ -6,8 +6,8 @@ import {
   publishPost,
 } from '../../dev/testing/feedFactories';
 import { fetchPosts } from '../../src/api/posts';
-import { pressButton } from '../support/directorySteps';
 import { renderFeed } from '../support/feedSteps';
+import { pressButton } from '../support/inputSteps';
 
 it('removes a post from the city feed at its third report', async () => {
   const { reader, author } = await createFeedMembers();

@@ -11,14 +11,14 @@ import { enterCode, submitPhone } from '../support/signInSteps';
 
 it('locks the number for 15 minutes after five wrong codes', async () => {
   const phone = generatePhone();
-  const { user } = await renderApp();
-  await submitPhone(user, phone);
+  const app = await renderApp();
+  await submitPhone(app, phone);
 
   for (let attempt = 1; attempt < MAX_CODE_ATTEMPTS; attempt++) {
-    await enterCode(user, WRONG_CODE);
+    await enterCode(app, WRONG_CODE);
     await screen.findByRole('alert');
   }
-  await enterCode(user, WRONG_CODE);
+  await enterCode(app, WRONG_CODE);
 
   expect(
     await screen.findByText('This number is locked for 15 minutes'),

@@ -9,8 +9,8 @@ import { fetchCities } from '../../src/api/cities';
 import {
   createStockedMedicine,
   openStockists,
-  pressButton,
 } from '../support/directorySteps';
+import { pressButton } from '../support/inputSteps';
 import { renderApp } from '../support/renderApp';
 
 it('shows a Pune wholesaler to a Pune user and dials its number', async () => {

@@ -12,7 +12,7 @@ import { openEventStream } from '../../src/api/eventStream';
 import { createHttpClient } from '../../src/api/httpClient';
 import { APP_API_URL, interceptRequests } from '../support/interceptRequests';
 
-const REFRESH = 'POST /auth/refresh';
+const REFRESH_REQUEST = 'POST /auth/refresh';
 const EXPIRED_TOKEN = 'expired';
 
 async function createClient({
@@ -104,7 +104,7 @@ describe('with an expired access token', () => {
     ).finally(closeStream);
 
     expect(users.map(user => user.phone)).toEqual(Array(5).fill(phone));
-    expect(getRequests(REFRESH)).toHaveLength(1);
+    expect(getRequests(REFRESH_REQUEST)).toHaveLength(1);
   });
 
   it('stores the rotated tokens', async () => {
@@ -113,13 +113,15 @@ describe('with an expired access token', () => {
     await httpClient.get('/me');
 
     const storedTokens = await tokenStorage.loadTokens();
-    expect(storedTokens.accessToken).toBe(await httpClient.getAccessToken());
+    expect(storedTokens.accessToken).toBe(
+      await httpClient.session.getAccessToken(),
+    );
     expect(storedTokens.refreshToken).not.toBe(tokens.refreshToken);
   });
 
   it('stays signed in when the refresh response is lost', async () => {
     const { httpClient, phone, dropResponses } = await createExpiredClient();
-    const restoreResponses = dropResponses(REFRESH);
+    const restoreResponses = dropResponses(REFRESH_REQUEST);
     await expect(httpClient.get('/me')).rejects.toMatchObject({
       code: 'network_error',
     });
@@ -132,10 +134,10 @@ describe('with an expired access token', () => {
   it('stays signed in when the refresh times out', async () => {
     const { httpClient, tokens, tokenStorage, holdResponses } =
       await createExpiredClient();
-    holdResponses(REFRESH);
+    holdResponses(REFRESH_REQUEST);
     jest.useFakeTimers();
 
-    const failure = httpClient
+    const failure = httpClient.session
       .refreshAccessToken(EXPIRED_TOKEN)
       .catch(error => error);
     await jest.advanceTimersByTimeAsync(10_000);
@@ -153,7 +155,7 @@ describe('with an expired access token', () => {
   ])('stays signed in when %s', async (_, response) => {
     const { httpClient, tokens, tokenStorage, stubResponses } =
       await createExpiredClient();
-    stubResponses(REFRESH, response);
+    stubResponses(REFRESH_REQUEST, response);
 
     await expect(httpClient.get('/me')).rejects.toMatchObject({
       isRefusal: false,
@@ -174,9 +176,9 @@ describe('with an expired access token', () => {
   it('stores nothing from a refresh that finishes after sign-out', async () => {
     const { httpClient, tokenStorage, getRequests, holdResponses } =
       await createExpiredClient();
-    const releaseResponses = holdResponses(REFRESH);
+    const releaseResponses = holdResponses(REFRESH_REQUEST);
     const outcome = Promise.allSettled([httpClient.get('/me')]);
-    await waitFor(() => expect(getRequests(REFRESH)).toHaveLength(1));
+    await waitFor(() => expect(getRequests(REFRESH_REQUEST)).toHaveLength(1));
 
     await httpClient.session.end();
     releaseResponses();

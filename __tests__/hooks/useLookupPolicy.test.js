@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
 
-import { queryKeys } from '../../src/hooks/queryKeys';
+import { queryKeys } from '../../src/cache/queryKeys';
 import { useCanPrefetchStockists } from '../../src/hooks/useLookupPolicy';
 import { createQueryWrapper } from '../support/createQueryWrapper';
 
@@ -16,7 +16,7 @@ it.each([
     const { wrapper, queryClient } = createQueryWrapper();
     const updatedAt = subHours(Date.now(), ageInHours).getTime();
     queryClient.setQueryData(queryKeys.currentUser(), {
-      firm: { verification },
+      firm: { verified: verification === 'verified' },
     });
     for (let index = 0; index < lookupCount; index += 1) {
       queryClient.setQueryData(

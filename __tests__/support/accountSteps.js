@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { createCity, createUser } from '../../dev/testing/factories';
 import { fetchCurrentUser } from '../../src/api/me';
-import { pressButton } from './directorySteps';
+import { fillFields, pressButton } from './inputSteps';
 import { renderApp } from './renderApp';
 
 export const SAVE_REQUEST = 'PUT /me';
@@ -18,12 +18,6 @@ const REQUIRED_TEXT_BY_LABEL = {
 
 export async function fetchSavedFirm(member) {
   return (await fetchCurrentUser(member.httpClient)).firm;
-}
-
-export async function fillFields(app, textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await app.user.paste(await screen.findByLabelText(label), text);
-  }
 }
 
 export async function chooseCity(app, city) {

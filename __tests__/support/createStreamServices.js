@@ -46,11 +46,7 @@ export async function createStreamServices() {
     config: { apiUrl: 'https://api.example.com' },
     appState: createFakeAppState(),
     WebSocket: FakeWebSocket,
-    httpClient: {
-      session,
-      getAccessToken: async () => (await session.getTokens())?.accessToken,
-      refreshAccessToken: session.refreshAccessToken,
-    },
+    httpClient: { session },
   };
   return { services, sockets, session, exchangeRefreshToken };
 }

@@ -5,6 +5,7 @@ import {
   createMedicine,
   createMember,
 } from '../../dev/testing/factories';
+import { pressButton } from './inputSteps';
 
 /** A member, and a wholesaler in the same city who lists `medicine`. */
 export async function createStockedMedicine({
@@ -19,10 +20,6 @@ export async function createStockedMedicine({
   });
   await addStock(stockist, [medicine]);
   return { member, medicine, stockist };
-}
-
-export async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole('button', { name }));
 }
 
 export async function enterSearchText(app, text) {

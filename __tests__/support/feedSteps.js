@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './directorySteps';
+import { fillFields, pressButton } from './inputSteps';
 import { renderApp } from './renderApp';
 
 export const FEED_REQUEST = 'GET /cities/*/posts';
@@ -22,11 +22,11 @@ export async function renderPost(member, post) {
 export async function renderCompose(member, text) {
   const app = await renderFeed(member);
   await pressButton(app, 'New post');
-  await app.user.paste(await screen.findByLabelText('Your update'), text);
+  await fillFields(app, { 'Your update': text });
   return app;
 }
 
 export async function sendComment(app, text) {
-  await app.user.paste(await screen.findByLabelText('Write a comment'), text);
+  await fillFields(app, { 'Write a comment': text });
   await pressButton(app, 'Send');
 }

@@ -1,17 +1,16 @@
-import { screen } from '@testing-library/react-native';
-
 import { VALID_CODE } from '../../dev/testing/factories';
+import { fillFields, pressButton } from './inputSteps';
 
-export async function submitPhone(user, phone) {
-  await user.paste(await screen.findByLabelText('Mobile number'), phone);
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
+export async function submitPhone(app, phone) {
+  await fillFields(app, { 'Mobile number': phone });
+  await pressButton(app, 'Send code');
 }
 
-export async function enterCode(user, code) {
-  await user.paste(await screen.findByLabelText('6-digit code'), code);
+export async function enterCode(app, code) {
+  await fillFields(app, { '6-digit code': code });
 }
 
-export async function signIn(user, phone) {
-  await submitPhone(user, phone);
-  await enterCode(user, VALID_CODE);
+export async function signIn(app, phone) {
+  await submitPhone(app, phone);
+  await enterCode(app, VALID_CODE);
 }

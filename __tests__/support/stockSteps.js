@@ -1,5 +1,5 @@
 import { addStock, createMember } from '../../dev/testing/factories';
-import { pressButton } from './directorySteps';
+import { pressButton } from './inputSteps';
 import { renderApp } from './renderApp';
 
 /** Opens the stock list of a new member, by default a verified wholesaler. */

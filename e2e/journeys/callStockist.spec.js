@@ -2,15 +2,11 @@ import {
   addStock,
   createMedicine,
   createMember,
-  VALID_CODE,
 } from '../../dev/testing/factories';
-import {
-  getButton,
-  getMedicineRow,
-  openMedicine,
-  waitForHeading,
-} from '../support/directorySteps';
+import { getMedicineRow, openMedicine } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
+import { signIn } from '../support/signInSteps';
 
 test('a chemist signs in, finds a substitute and calls its stockist', async ({
   app,
@@ -28,9 +24,7 @@ test('a chemist signs in, finds a substitute and calls its stockist', async ({
   await addStock(stockist, [substitute]);
 
   await app.open({ hasTelephony: true });
-  await page.getByLabel('Mobile number').fill(chemist.phone);
-  await getButton(page, 'Send code').click();
-  await page.getByLabel('6-digit code').fill(VALID_CODE);
+  await signIn(page, chemist.phone);
   await openMedicine(page, medicine.name);
   await getMedicineRow(page, substitute.name).click();
   await waitForHeading(page, substitute.name);

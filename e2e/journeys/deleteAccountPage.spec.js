@@ -9,8 +9,8 @@ import {
   submitDeletionCode,
   submitLostSim,
 } from '../support/accountSteps';
-import { waitForHeading } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { waitForHeading } from '../support/locators';
 import { submitPhone } from '../support/signInSteps';
 
 const VIEWPORT = { width: 360, height: 640 };

@@ -5,9 +5,9 @@ import {
   publishPost,
 } from '../../dev/testing/feedFactories';
 import { deletePost } from '../../src/api/posts';
-import { getButton, waitForHeading } from '../support/directorySteps';
 import { getPostCard, openFeed } from '../support/feedSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
 
 test("two firms see each other's post and comment without a refresh", async ({
   app,

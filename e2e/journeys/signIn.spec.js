@@ -1,6 +1,6 @@
-import { createMember, VALID_CODE } from '../../dev/testing/factories';
+import { createMember } from '../../dev/testing/factories';
 import { expect, test } from '../support/fixtures';
-import { submitPhone } from '../support/signInSteps';
+import { signIn } from '../support/signInSteps';
 
 test('a member signs in and stays signed in after a reload', async ({
   app,
@@ -9,8 +9,7 @@ test('a member signs in and stays signed in after a reload', async ({
   const member = await createMember();
   await app.open();
 
-  await submitPhone(page, member.phone);
-  await page.getByLabel('6-digit code').pressSequentially(VALID_CODE);
+  await signIn(page, member.phone);
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
   await page.reload();
 

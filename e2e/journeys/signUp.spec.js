@@ -1,8 +1,8 @@
-import { createUser, VALID_CODE } from '../../dev/testing/factories';
-import { fillFirmDetails, getField } from '../support/accountSteps';
-import { getButton } from '../support/directorySteps';
+import { createUser } from '../../dev/testing/factories';
+import { fillFirmDetails } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
-import { submitPhone } from '../support/signInSteps';
+import { getButton, getField } from '../support/locators';
+import { signIn } from '../support/signInSteps';
 
 const SUBMIT_LABEL = 'Submit for verification';
 
@@ -11,8 +11,7 @@ test('a new user signs up and sees the pending firm in Profile', async ({
   page,
 }) => {
   await app.open();
-  await submitPhone(page);
-  await page.getByLabel('6-digit code').pressSequentially(VALID_CODE);
+  await signIn(page);
 
   await fillFirmDetails(page);
   await getField(page, 'Drug licence number').fill('20b mh-pz1 123456');

@@ -5,7 +5,6 @@ import {
   publishPost,
 } from '../../dev/testing/feedFactories';
 import { deletePost } from '../../src/api/posts';
-import { getButton, waitForHeading } from '../support/directorySteps';
 import {
   FEED_REQUEST,
   getPostCard,
@@ -13,6 +12,7 @@ import {
   SEEDED_POST_TEXT,
 } from '../support/feedSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
 
 function openPostMenu(page) {
   return getButton(getPostCard(page, SEEDED_POST_TEXT), 'Post options').click();

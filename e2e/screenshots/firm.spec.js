@@ -3,12 +3,9 @@ import {
   createMedicine,
   createMember,
 } from '../../dev/testing/factories';
-import {
-  getButton,
-  openStockists,
-  waitForHeading,
-} from '../support/directorySteps';
+import { openStockists } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
 
 const LONGEST_FIRM =
   'Shree Siddhivinayak Pharmaceutical and Surgical Distributors Private Limited';

@@ -1,7 +1,7 @@
 import { createUser } from '../../dev/testing/factories';
-import { chooseCity, fillFirmDetails, getField } from '../support/accountSteps';
-import { getButton, waitForHeading } from '../support/directorySteps';
+import { chooseCity, fillFirmDetails } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, waitForHeading } from '../support/locators';
 
 const SUBMIT_LABEL = 'Submit for verification';
 

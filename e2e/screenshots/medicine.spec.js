@@ -1,12 +1,11 @@
 import { createMedicine } from '../../dev/testing/factories';
 import {
-  getButton,
   getMedicineRow,
   LONGEST_MEDICINE,
   openMedicine,
-  waitForHeading,
 } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
 
 test.beforeEach(({ app }) => app.open({ login: 'retailer' }));
 
@@ -81,4 +80,9 @@ test('offline', async ({ app, page }) => {
   await getButton(page, 'Company contact').click();
   await waitForHeading(page, '4 contacts');
   await app.saveScreenshot('company-offline');
+
+  await getButton(page, 'Back').click();
+  await getMedicineRow(page, 'Pantaniq 40').click();
+  await waitForHeading(page, 'No connection');
+  await app.saveScreenshot('medicine-offline-uncached');
 });

@@ -1,6 +1,6 @@
 import { createMember, setVerification } from '../../dev/testing/factories';
-import { getButton, waitForHeading } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
 
 test('notifications', async ({ app, page }) => {
   const releaseResponses = await app.holdResponses('GET /notifications');

@@ -1,8 +1,8 @@
 import { createMember } from '../../dev/testing/factories';
 import { addComment, publishPost } from '../../dev/testing/feedFactories';
-import { getButton } from '../support/directorySteps';
 import { getPostCard, openFeed, openSeededPost } from '../support/feedSteps';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 const LONGEST_FIRM =
   'Shree Siddhivinayak Pharmaceutical and Surgical Distributors Private Limited';

@@ -1,8 +1,7 @@
 import { createMember } from '../../dev/testing/factories';
 import { blockFirm } from '../../src/api/blockedFirms';
-import { getField } from '../support/accountSteps';
-import { getButton, waitForHeading } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, waitForHeading } from '../support/locators';
 
 const LONGEST_FIELDS = {
   personName: 'Venkatanarasimha Rajagopalan Subramaniam',

@@ -1,12 +1,11 @@
 import {
-  getButton,
   getMedicineRow,
   LONGEST_MEDICINE,
   openMedicine,
   searchMedicine,
-  waitForHeading,
 } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
 
 test('pending licence with recent searches', async ({ app, page }) => {
   await app.open({ login: 'pending' });
@@ -16,7 +15,7 @@ test('pending licence with recent searches', async ({ app, page }) => {
   }
   await searchMedicine(page, '');
   await waitForHeading(page, 'Recent searches');
-  await app.saveScreenshot('search-pending');
+  await app.saveScreenshot('search-pending-recent');
 });
 
 test('rejected licence on first use', async ({ app, page }) => {
@@ -27,6 +26,9 @@ test('rejected licence on first use', async ({ app, page }) => {
 
 test('results', async ({ app, page }) => {
   await app.open({ login: 'retailer' });
+  await waitForHeading(page, 'What you can look up');
+  await app.saveScreenshot('search-first-use');
+
   for (const [text, heading, screenshotName] of [
     ['panta', 'panta', 'search-results'],
     ['metformin', 'metformin', 'search-by-salt'],

@@ -1,14 +1,12 @@
 import { createMember } from '../../dev/testing/factories';
 import { buildStockReport } from '../../dev/testing/stockFactories';
-import {
-  getButton,
-  LONGEST_MEDICINE,
-  waitForHeading,
-} from '../support/directorySteps';
+import { LONGEST_MEDICINE } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
 
 const STOCK_REPORT = buildStockReport([
   ['PANTAVEL TAB 10S', 12],
+  ['ZOLPANER 40 TAB', 25],
   ['MOXAVEN 500 CAP', 30],
   [`${LONGEST_MEDICINE} XT`, 2],
   ['PANTAVEL DSR CAP', 8],
@@ -112,4 +110,9 @@ test('import', async ({ app, page }) => {
   await getButton(page, 'Replace list').click();
   await expect(page.getByText('listings will be removed')).toBeVisible();
   await app.saveScreenshot('stock-review-replace');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
+  await waitForHeading(page, 'Leave this import?');
+  await app.saveScreenshot('stock-review-discard');
 });

@@ -1,11 +1,7 @@
 import { createMedicine } from '../../dev/testing/factories';
-import {
-  getButton,
-  LONGEST_MEDICINE,
-  openStockists,
-  waitForHeading,
-} from '../support/directorySteps';
+import { LONGEST_MEDICINE, openStockists } from '../support/directorySteps';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForHeading } from '../support/locators';
 
 test.beforeEach(({ app }) => app.open({ login: 'retailer' }));
 

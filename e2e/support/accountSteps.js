@@ -1,8 +1,4 @@
-import { getButton } from './directorySteps';
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { getButton, getField } from './locators';
 
 export async function chooseCity(page, cityName) {
   await getButton(page, 'City').click();

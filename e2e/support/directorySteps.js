@@ -1,10 +1,6 @@
-import { expect } from '@playwright/test';
+import { getButton } from './locators';
 
 export const LONGEST_MEDICINE = 'Hemavanta';
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getMedicineRow(page, medicineName) {
   return page
@@ -24,8 +20,4 @@ export async function openMedicine(page, medicineName) {
 export async function openStockists(page, medicineName) {
   await openMedicine(page, medicineName);
   await getButton(page, 'Stockists').click();
-}
-
-export async function waitForHeading(page, name) {
-  await expect(page.getByRole('heading', { name })).toBeVisible();
 }

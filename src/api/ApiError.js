@@ -1,5 +1,7 @@
 import axios from 'axios';
 
+/** @import * as Schema from './schema' */
+
 const NO_RESPONSE_STATUS = 0;
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
@@ -8,6 +10,7 @@ const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
  * `network_error`, `timeout` or `cancelled`.
  */
 export class ApiError extends Error {
+  /** @param {Schema.ErrorOutput & {status: number}} details */
   constructor({ status, code, message, fields, retryAfter }) {
     super(message);
     this.name = 'ApiError';

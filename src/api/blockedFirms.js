@@ -1,3 +1,6 @@
+/** @import * as Schema from './schema' */
+
+/** @returns {Promise<Schema.PageFirmSummaryOutput>} */
 export function fetchBlockedFirms(httpClient, { cursor, signal } = {}) {
   return httpClient.get('/me/blocked-firms', { params: { cursor }, signal });
 }

@@ -24,6 +24,7 @@ export function openEventStream(
   { config, httpClient, WebSocket },
   { onEvent, onDisconnect },
 ) {
+  const { session } = httpClient;
   const url = `${config.apiUrl.replace(/^http/, 'ws')}/events`;
   let socket = null;
   let timerId = null;
@@ -83,8 +84,8 @@ export function openEventStream(
   async function connectSocket(rejectedToken) {
     try {
       const accessToken = rejectedToken
-        ? await httpClient.refreshAccessToken(rejectedToken)
-        : await httpClient.getAccessToken();
+        ? await session.refreshAccessToken(rejectedToken)
+        : await session.getAccessToken();
       if (accessToken && !isClosed) {
         openSocket(accessToken);
       }
@@ -100,8 +101,7 @@ export function openEventStream(
     unsubscribeFromSessionEnd();
   }
 
-  const unsubscribeFromSessionEnd =
-    httpClient.session.subscribeToEnd(closeStream);
+  const unsubscribeFromSessionEnd = session.subscribeToEnd(closeStream);
   connectSocket(null);
   return closeStream;
 }

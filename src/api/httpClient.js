@@ -1,4 +1,5 @@
 import axios from 'axios';
+
 import { convertToApiError } from './ApiError';
 import { createLoginSession } from './loginSession';
 
@@ -51,18 +52,13 @@ export function createHttpClient({ apiUrl, tokenStorage }) {
     );
   }
 
-  async function getAccessToken() {
-    const tokens = await session.getTokens();
-    return tokens?.accessToken ?? null;
-  }
-
   async function sendAuthorizedRequest(method, url, data, options) {
     const config = { ...options, method, url, data };
     const signals = [session.getSignal(), config.signal].filter(Boolean);
     const sendWithToken = token =>
       sendRequest(axiosInstance, addAuthorization(config, token), signals);
 
-    const accessToken = await getAccessToken();
+    const accessToken = await session.getAccessToken();
     try {
       return await sendWithToken(accessToken);
     } catch (error) {
@@ -81,8 +77,6 @@ export function createHttpClient({ apiUrl, tokenStorage }) {
     post: (...args) => sendAuthorizedRequest('post', ...args),
     put: (...args) => sendAuthorizedRequest('put', ...args),
     patch: (...args) => sendAuthorizedRequest('patch', ...args),
-    getAccessToken,
-    refreshAccessToken: session.refreshAccessToken,
     session,
   };
 }

@@ -1,19 +1,27 @@
 import { createCancellationError } from './ApiError';
 
+/** @import * as Schema from './schema' */
+
 /**
  * Owns the tokens of the signed-in user. It lives outside React, so that
  * requests, the event stream and background tasks share one refresh.
  */
 export function createLoginSession({ tokenStorage, exchangeRefreshToken }) {
   const endListeners = new Set();
-  let lifetime = new AbortController();
+  let abortController = new AbortController();
   let tokensPromise = null;
   let pendingRefresh = null;
 
+  /** @returns {Promise<Schema.TokensOutput | null>} */
   function getTokens() {
     // An unreadable keychain entry leads to sign-in, which replaces it.
     tokensPromise ??= tokenStorage.loadTokens().catch(() => null);
     return tokensPromise;
+  }
+
+  async function getAccessToken() {
+    const tokens = await getTokens();
+    return tokens?.accessToken ?? null;
   }
 
   async function saveTokens(tokens) {
@@ -22,8 +30,8 @@ export function createLoginSession({ tokenStorage, exchangeRefreshToken }) {
   }
 
   async function end() {
-    lifetime.abort();
-    lifetime = new AbortController();
+    abortController.abort();
+    abortController = new AbortController();
     tokensPromise = Promise.resolve(null);
     endListeners.forEach(listener => listener());
     await tokenStorage.clearTokens();
@@ -67,8 +75,9 @@ export function createLoginSession({ tokenStorage, exchangeRefreshToken }) {
     end,
     subscribeToEnd,
     /** Returns the signal that aborts when the current login ends. */
-    getSignal: () => lifetime.signal,
+    getSignal: () => abortController.signal,
     getTokens,
+    getAccessToken,
     refreshAccessToken,
   };
 }

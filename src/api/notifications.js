@@ -1,3 +1,6 @@
+/** @import * as Schema from './schema' */
+
+/** @returns {Promise<Schema.NotificationPageOutput>} */
 export function fetchNotifications(httpClient, { cursor, signal } = {}) {
   return httpClient.get('/notifications', { params: { cursor }, signal });
 }
@@ -10,6 +13,7 @@ export function markAllNotificationsRead(httpClient) {
   return httpClient.post('/notifications/read-all');
 }
 
-export function saveDeviceToken(httpClient, { token, platform }) {
-  return httpClient.put('/me/device-token', { token, platform });
+/** @param {Schema.DeviceTokenInput} device */
+export function saveDeviceToken(httpClient, device) {
+  return httpClient.put('/me/device-token', device);
 }

@@ -1,3 +1,5 @@
+/** @import * as Schema from './schema' */
+
 const COMMENT_PAGE_SIZE = 100;
 
 function buildIdempotencyOptions(idempotencyKey) {
@@ -14,6 +16,7 @@ function convertNotFoundToNull(request) {
   });
 }
 
+/** @returns {Promise<Schema.PagePostOutput>} */
 export function fetchPosts(httpClient, cityId, { tag, cursor, signal } = {}) {
   return httpClient.get(`/cities/${cityId}/posts`, {
     params: { tag, cursor },
@@ -21,10 +24,12 @@ export function fetchPosts(httpClient, cityId, { tag, cursor, signal } = {}) {
   });
 }
 
+/** @returns {Promise<Schema.PostOutput | null>} */
 export function fetchPost(httpClient, postId, { signal } = {}) {
   return convertNotFoundToNull(httpClient.get(`/posts/${postId}`, { signal }));
 }
 
+/** @returns {Promise<Schema.PostOutput>} */
 export function createPost(httpClient, cityId, { text, tag, idempotencyKey }) {
   return httpClient.post(
     `/cities/${cityId}/posts`,
@@ -41,6 +46,7 @@ export function reportPost(httpClient, postId, reason) {
   return httpClient.post(`/posts/${postId}/report`, { reason });
 }
 
+/** @returns {Promise<Schema.PageCommentOutput>} */
 export function fetchComments(httpClient, postId, { cursor, signal } = {}) {
   return httpClient.get(`/posts/${postId}/comments`, {
     params: { cursor, limit: COMMENT_PAGE_SIZE },
@@ -48,6 +54,7 @@ export function fetchComments(httpClient, postId, { cursor, signal } = {}) {
   });
 }
 
+/** @returns {Promise<Schema.CommentOutput>} */
 export function createComment(httpClient, postId, { text, idempotencyKey }) {
   return httpClient.post(
     `/posts/${postId}/comments`,

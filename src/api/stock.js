@@ -1,10 +1,10 @@
-/** @import { ImportPreviewOutput, StockListOutput } from './schema' */
+/** @import * as Schema from './schema' */
 
 // A stock file, or thousands of IDs, outlasts the default timeout on a poor network.
 const IMPORT_TIMEOUT_MS = 120_000;
 const IMPORT_OPTIONS = { timeout: IMPORT_TIMEOUT_MS };
 
-/** @returns {Promise<StockListOutput>} */
+/** @returns {Promise<Schema.StockListOutput>} */
 export function fetchStock(httpClient, searchText, { cursor, limit, signal }) {
   const params = { q: searchText, cursor, limit };
   return httpClient.get('/me/stock', { params, signal });
@@ -22,7 +22,7 @@ export function confirmStock(httpClient) {
   return httpClient.post('/me/stock/confirm');
 }
 
-/** @returns {Promise<ImportPreviewOutput>} */
+/** @returns {Promise<Schema.ImportPreviewOutput>} */
 export function previewImport(httpClient, file, { signal, onUploadProgress }) {
   const form = new FormData();
   form.append('file', file.formPart);

@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import ActionButton from './ActionButton';
+import ConfirmButtons from './ConfirmButtons';
 import ModalSheet from './ModalSheet';
 import Typography from './Typography';
 
@@ -10,30 +8,23 @@ export default function ConfirmSheet({
   cancelLabel,
   onConfirm,
   onClose,
-  isDestructive = false,
-  isLoading = false,
+  isDestructive,
+  isLoading,
   children,
   ...sheetProps
 }) {
-  const { t } = useTranslation('common');
-
   return (
     <ModalSheet
       onClose={onClose}
       footer={
-        <>
-          <ActionButton
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'filled'}
-            isLoading={isLoading}
-            onPress={() => onConfirm()}
-          />
-          <ActionButton
-            label={cancelLabel ?? t('cancel')}
-            variant="outline"
-            onPress={onClose}
-          />
-        </>
+        <ConfirmButtons
+          confirmLabel={confirmLabel}
+          cancelLabel={cancelLabel}
+          isDestructive={isDestructive}
+          isLoading={isLoading}
+          onConfirm={onConfirm}
+          onCancel={onClose}
+        />
       }
       {...sheetProps}
     >

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useConnectionRetry } from '../hooks/useConnectionRetry';
-import { useThemeColors } from '../styles/theme';
 import { sizes, spacing } from '../styles/tokens';
+import Spinner from './Spinner';
 import TextButton from './TextButton';
 import Typography from './Typography';
 
@@ -13,7 +13,6 @@ import Typography from './Typography';
  */
 export default function NextPageStatus({ query, skeleton }) {
   const { t } = useTranslation('common');
-  const colors = useThemeColors();
   const retryConnection = useConnectionRetry(query.fetchNextPage);
 
   if (query.isPaused || (query.isError && !query.isFetching)) {
@@ -26,15 +25,7 @@ export default function NextPageStatus({ query, skeleton }) {
       </View>
     );
   }
-  return (
-    skeleton ?? (
-      <ActivityIndicator
-        aria-label={t('loading')}
-        color={colors.brandStroke}
-        style={styles.row}
-      />
-    )
-  );
+  return skeleton ?? <Spinner style={styles.row} />;
 }
 
 const styles = StyleSheet.create({

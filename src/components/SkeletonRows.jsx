@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing } from '../styles/tokens';
 import CardRow from './CardRow';
+import LoadingRegion from './LoadingRegion';
 import Skeleton from './Skeleton';
 
 export default function SkeletonRows({ rowCount = 5, hasTile = true, style }) {
-  const { t } = useTranslation('common');
-
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={style}>
+    <LoadingRegion style={style}>
       {Array.from({ length: rowCount }, (_, index) => (
         <CardRow
           key={index}
@@ -29,7 +27,7 @@ export default function SkeletonRows({ rowCount = 5, hasTile = true, style }) {
           </View>
         </CardRow>
       ))}
-    </View>
+    </LoadingRegion>
   );
 }
 

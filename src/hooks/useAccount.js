@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { deleteAccount, saveProfile } from '../api/me';
-import { queryKeys } from './queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { useSignOut } from './useSignOut';
 

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { blockFirm, fetchBlockedFirms, unblockFirm } from '../api/blockedFirms';
-import { updateCachedItems } from './pageCache';
-import { removeFeedPosts } from './postCache';
-import { queryKeys } from './queryKeys';
+import { updateCachedItems } from '../cache/pageCache';
+import { removeFeedPosts } from '../cache/postCache';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
 

@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
+
 import { fetchCities } from '../api/cities';
-import { queryKeys } from './queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
 

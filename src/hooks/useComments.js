@@ -6,8 +6,8 @@ import {
   fetchComments,
   reportComment,
 } from '../api/posts';
-import { updateCachedItems, updateCachedPages } from './pageCache';
-import { queryKeys } from './queryKeys';
+import { updateCachedItems, updateCachedPages } from '../cache/pageCache';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
 

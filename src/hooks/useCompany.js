@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchCompany } from '../api/companies';
-import { queryKeys } from './queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 
 export function useCompany(companyId, options) {

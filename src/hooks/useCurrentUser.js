@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { fetchCurrentUser } from '../api/me';
-import { queryKeys } from './queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 
 /**

@@ -8,9 +8,9 @@ import {
 import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { fetchPosts } from '../api/posts';
+import { replaceCachedPages, updateCachedItems } from '../cache/pageCache';
+import { queryKeys } from '../cache/queryKeys';
 import { countNewPosts, reconcilePost } from '../utils/feedChanges';
-import { replaceCachedPages, updateCachedItems } from './pageCache';
-import { queryKeys } from './queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
 

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+
 import { useServices } from './useServices';
 
 export function useIsForeground() {

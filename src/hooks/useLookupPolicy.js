@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { queryKeys } from './queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { useCurrentUser } from './useCurrentUser';
 
 // The server allows an unverified firm 200 stockist or firm look-ups a day. Such a
@@ -10,7 +10,7 @@ const UNVERIFIED_STALE_TIME_MS = 10 * millisecondsInMinute;
 const UNVERIFIED_PREFETCH_LIMIT = 50;
 
 function useIsVerified() {
-  return useCurrentUser().data.firm.verification === 'verified';
+  return useCurrentUser().data.firm.verified;
 }
 
 /** The query options of a request that counts as a look-up. */

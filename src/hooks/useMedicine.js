@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchMedicine } from '../api/medicines';
-import { queryKeys } from './queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 
 export function useMedicine(medicineId, options) {

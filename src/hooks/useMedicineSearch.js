@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { searchMedicines } from '../api/medicines';
+import { queryKeys } from '../cache/queryKeys';
 import { isSearchable, normalizeSearchText } from '../utils/searchText';
-import { queryKeys } from './queryKeys';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useHttpClient } from './useHttpClient';
 import { useIsOnline } from './useIsOnline';

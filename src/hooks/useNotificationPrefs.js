@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import { saveNotificationPrefs } from '../api/me';
-import { queryKeys } from './queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { useCurrentUser } from './useCurrentUser';
 import { useHttpClient } from './useHttpClient';
 

@@ -7,18 +7,13 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from '../api/notifications';
-import { replaceCachedPages, updateCachedPages } from './pageCache';
-import { queryKeys } from './queryKeys';
+import { replaceCachedPages, updateCachedPages } from '../cache/pageCache';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
 import { useServices } from './useServices';
 
 const queryKey = queryKeys.notifications();
-
-export function getCachedNotifications(queryClient) {
-  const pages = queryClient.getQueryData(queryKey)?.pages ?? [];
-  return pages.flatMap(page => page.items);
-}
 
 function useNotificationsQuery() {
   const { httpClient, pushService } = useServices();

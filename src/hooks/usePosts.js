@@ -11,8 +11,8 @@ import {
   prependFeedPost,
   removeFeedPosts,
   updateFeedPost,
-} from './postCache';
-import { queryKeys } from './queryKeys';
+} from '../cache/postCache';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 
 /** The query's data is null for a deleted or hidden post. Each result also updates the feeds. */

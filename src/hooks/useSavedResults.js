@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { queryKeys } from '../cache/queryKeys';
 import { selectSavedResults } from '../utils/selectSavedResults';
-import { queryKeys } from './queryKeys';
 
 function readResponses(queryClient, queryKey, getMedicines) {
   return queryClient

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+
 import { hideToast } from '../components/ToastHost';
 import { selectIsRehydrated, signedIn, signedOut } from '../store/sessionSlice';
 import { useServices } from './useServices';

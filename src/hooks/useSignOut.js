@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+
 import { revokeLogin } from '../api/auth';
 import { useHttpClient } from './useHttpClient';
 

@@ -7,8 +7,8 @@ import {
   removeListing,
   saveImport,
 } from '../api/stock';
-import { updateCachedPages } from './pageCache';
-import { queryKeys } from './queryKeys';
+import { updateCachedPages } from '../cache/pageCache';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
 

@@ -1,6 +1,6 @@
 import { fetchCompanyStockists } from '../api/companies';
 import { fetchMedicineStockists } from '../api/medicines';
-import { queryKeys } from './queryKeys';
+import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { useLookupOptions } from './useLookupPolicy';
 import { usePaginatedQuery } from './usePaginatedQuery';

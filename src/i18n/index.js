@@ -1,5 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+
+import { formatCount } from '../utils/formatCount';
 import common from './en/common.json';
 import errors from './en/errors.json';
 import feed from './en/feed.json';
@@ -37,5 +39,6 @@ i18next.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
+i18next.services.formatter.add('grouped', formatCount);
 
 export default i18next;

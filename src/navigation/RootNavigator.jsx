@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
+import QueryProvider from '../cache/QueryProvider';
 import { useSessionLifecycle } from '../hooks/useSessionLifecycle';
 import SplashScreen from '../screens/SplashScreen';
-import QueryProvider from '../store/QueryProvider';
 import { selectSessionStatus } from '../store/sessionSlice';
 import { useIsDarkScheme, useThemeColors } from '../styles/theme';
 import SignedInStack from './SignedInStack';

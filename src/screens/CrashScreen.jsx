@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { clearOfflineCache } from '../cache/offlineCache';
 import ActionButton from '../components/ActionButton';
 import EmptyListView from '../components/EmptyListView';
 import ConnectionIllustration from '../components/illustrations/ConnectionIllustration';
 import { useServices } from '../hooks/useServices';
-import { clearOfflineCache } from '../store/offlineCache';
 import { createThemedStyles } from '../styles/theme';
 
 export default function CrashScreen({ resetErrorBoundary }) {

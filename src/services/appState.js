@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+
 import { createObservableValue } from '../utils/createObservableValue';
 
 export function createAppState() {

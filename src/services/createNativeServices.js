@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import Config from 'react-native-config';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
+
 import { createHttpClient } from '../api/httpClient';
 import { createAppState } from './appState';
 import { createCamera } from './camera';

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+
 import { createObservableValue } from '../utils/createObservableValue';
 
 export function createNetwork() {

@@ -23,7 +23,7 @@ export function createPushService({ storage, httpClient }) {
 
   async function syncFromServer() {
     // The login can end in a headless task, where no screen unregisters the device.
-    if (!(await httpClient.getAccessToken())) {
+    if (!(await httpClient.session.getAccessToken())) {
       await unregister();
       return;
     }

@@ -1,5 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { rememberEnhancer, rememberReducer } from 'redux-remember';
+
 import drafts from './draftsSlice';
 import recentSearches from './recentSearchesSlice';
 import session, { selectSessionStatus, signedOut } from './sessionSlice';

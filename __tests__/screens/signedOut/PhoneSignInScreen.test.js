@@ -10,10 +10,10 @@ const CODE_REQUEST = 'POST /auth/otp/request';
 it.each(['+91 90000 00001', '090000-00001'])(
   'shows a pasted %s as ten digits',
   async text => {
-    const { user } = await renderApp();
+    const app = await renderApp();
     const phoneInput = await screen.findByLabelText('Mobile number');
 
-    await user.paste(phoneInput, text);
+    await app.user.paste(phoneInput, text);
 
     expect(phoneInput).toHaveDisplayValue('90000 00001');
   },
@@ -21,16 +21,16 @@ it.each(['+91 90000 00001', '090000-00001'])(
 
 it('requests a code for a typed number', async () => {
   const phone = generatePhone();
-  const { user, getRequests } = await renderApp();
+  const app = await renderApp();
 
-  await user.type(
+  await app.user.type(
     await screen.findByLabelText('Mobile number'),
     phone.replace('+91', ''),
     { submitEditing: true },
   );
 
   expect(await screen.findByText('Enter the code')).toBeOnTheScreen();
-  expect(getRequests(CODE_REQUEST)).toMatchObject([{ body: { phone } }]);
+  expect(app.getRequests(CODE_REQUEST)).toMatchObject([{ body: { phone } }]);
 });
 
 it.each([
@@ -39,34 +39,34 @@ it.each([
 ])(
   'shows a field error for %j and sends nothing',
   async (text, expectedError) => {
-    const { user, getRequests } = await renderApp();
+    const app = await renderApp();
 
-    await submitPhone(user, text);
+    await submitPhone(app, text);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedError);
     expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(text);
-    expect(getRequests()).toEqual([]);
+    expect(app.getRequests()).toEqual([]);
   },
 );
 
 it('offers a retry when the server is unreachable', async () => {
-  const { user, failRequests } = await renderApp();
-  const restoreRequests = failRequests(CODE_REQUEST);
-  await submitPhone(user, generatePhone());
+  const app = await renderApp();
+  const restoreRequests = app.failRequests(CODE_REQUEST);
+  await submitPhone(app, generatePhone());
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
   restoreRequests();
-  await user.press(retryButton);
+  await app.user.press(retryButton);
 
   expect(await screen.findByText('Enter the code')).toBeOnTheScreen();
 });
 
 it("shows the server's message when it refuses", async () => {
   const body = { code: 'rate_limited', message: 'Too many codes today.' };
-  const { user, stubResponses } = await renderApp();
-  stubResponses(CODE_REQUEST, { status: 429, body });
+  const app = await renderApp();
+  app.stubResponses(CODE_REQUEST, { status: 429, body });
 
-  await submitPhone(user, generatePhone());
+  await submitPhone(app, generatePhone());
 
   expect(await screen.findByText(body.message)).toBeOnTheScreen();
 });
@@ -74,9 +74,9 @@ it("shows the server's message when it refuses", async () => {
 it('shows the lock of a number that is already locked', async () => {
   const phone = generatePhone();
   await lockPhone(phone);
-  const { user } = await renderApp();
+  const app = await renderApp();
 
-  await submitPhone(user, phone);
+  await submitPhone(app, phone);
 
   expect(await screen.findByText('Too many attempts')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Resend code' })).toBeDisabled();
@@ -86,9 +86,9 @@ it.each([
   ['Terms of use', '/terms'],
   ['Privacy policy', '/privacy'],
 ])('opens %s in the browser', async (name, path) => {
-  const { user, services } = await renderApp();
+  const app = await renderApp();
 
-  await user.press(await screen.findByRole('link', { name }));
+  await app.user.press(await screen.findByRole('link', { name }));
 
-  expect(services.links.openedUrls).toEqual([APP_API_URL + path]);
+  expect(app.services.links.openedUrls).toEqual([APP_API_URL + path]);
 });

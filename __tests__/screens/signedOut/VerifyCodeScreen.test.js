@@ -9,23 +9,24 @@ import {
   WRONG_CODE,
 } from '../../../dev/testing/factories';
 import { advanceClock } from '../../support/advanceClock';
+import { pressButton } from '../../support/inputSteps';
 import { renderApp } from '../../support/renderApp';
 import { enterCode, submitPhone } from '../../support/signInSteps';
 
 const CODE_REQUEST = 'POST /auth/otp/request';
-const VERIFICATION = 'POST /auth/otp/verify';
+const VERIFY_REQUEST = 'POST /auth/otp/verify';
 
-async function openCodeScreen(phone = generatePhone()) {
+async function renderCodeScreen(phone = generatePhone()) {
   const app = await renderApp();
-  await submitPhone(app.user, phone);
+  await submitPhone(app, phone);
   await screen.findByRole('timer');
   return app;
 }
 
-async function openLockedScreen() {
+async function renderLockedScreen() {
   const phone = generatePhone();
   await lockPhone(phone);
-  return openCodeScreen(phone);
+  return renderCodeScreen(phone);
 }
 
 /** The response is stubbed because `advanceClock` does not move the server's clock. */
@@ -38,38 +39,38 @@ async function resendCode(app) {
 
 it('opens Home once the sixth digit is typed', async () => {
   const member = await createMember();
-  const { user } = await openCodeScreen(member.phone);
+  const app = await renderCodeScreen(member.phone);
 
-  await user.type(screen.getByLabelText('6-digit code'), VALID_CODE);
+  await app.user.type(screen.getByLabelText('6-digit code'), VALID_CODE);
 
   expect(await screen.findByRole('tab', { name: 'Search' })).toBeSelected();
 });
 
 it('submits a pasted code with its leading zero', async () => {
-  const { user, getRequests } = await openCodeScreen();
+  const app = await renderCodeScreen();
 
-  await enterCode(user, '012 345');
+  await enterCode(app, '012 345');
 
   await screen.findByRole('alert');
-  expect(getRequests(VERIFICATION)).toMatchObject([
+  expect(app.getRequests(VERIFY_REQUEST)).toMatchObject([
     { body: { code: '012345' } },
   ]);
 });
 
 it('explains a wrong code and empties the boxes', async () => {
-  const { user } = await openCodeScreen();
+  const app = await renderCodeScreen();
 
-  await enterCode(user, WRONG_CODE);
+  await enterCode(app, WRONG_CODE);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Wrong code/);
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
 });
 
 it('keeps the code when the server is unreachable', async () => {
-  const { user, failRequests } = await openCodeScreen();
-  failRequests(VERIFICATION);
+  const app = await renderCodeScreen();
+  app.failRequests(VERIFY_REQUEST);
 
-  await enterCode(user, VALID_CODE);
+  await enterCode(app, VALID_CODE);
 
   expect(
     await screen.findByRole('button', { name: 'Retry' }),
@@ -79,24 +80,24 @@ it('keeps the code when the server is unreachable', async () => {
 
 it('accepts the first code after the same number is submitted again', async () => {
   const member = await createMember();
-  const { user } = await openCodeScreen(member.phone);
-  await user.press(screen.getByRole('button', { name: 'Change number' }));
+  const app = await renderCodeScreen(member.phone);
+  await pressButton(app, 'Change number');
 
-  await user.press(await screen.findByRole('button', { name: 'Send code' }));
-  await enterCode(user, VALID_CODE);
+  await pressButton(app, 'Send code');
+  await enterCode(app, VALID_CODE);
 
   expect(await screen.findByRole('tab', { name: 'Search' })).toBeSelected();
 });
 
 it('offers no resend during the first 30 seconds', async () => {
-  await openCodeScreen();
+  await renderCodeScreen();
 
   expect(screen.getByRole('timer')).toHaveTextContent(/Resend code in 0:\d\d/);
   expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
 });
 
 it('resends after 30 seconds in the background', async () => {
-  const app = await openCodeScreen();
+  const app = await renderCodeScreen();
 
   advanceClock(30_000);
   await resendCode(app);
@@ -106,7 +107,7 @@ it('resends after 30 seconds in the background', async () => {
 });
 
 it('counts time in the background towards the lock', async () => {
-  await openLockedScreen();
+  await renderLockedScreen();
 
   advanceClock(minutesToMilliseconds(10));
 
@@ -114,7 +115,7 @@ it('counts time in the background towards the lock', async () => {
 });
 
 it('returns to code entry when a code is resent after the lock', async () => {
-  const app = await openLockedScreen();
+  const app = await renderLockedScreen();
 
   advanceClock(minutesToMilliseconds(15));
   await resendCode(app);

@@ -1,22 +1,15 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { artworkColors } from '../../styles/palettes';
 import IllustrationFrame from './IllustrationFrame';
+import ShopShapes from './ShopShapes';
 
-const { outline, white, brand, highlight, tint } = artworkColors;
+const { outline, white } = artworkColors;
 
 export default function NoStockistsIllustration(props) {
   return (
     <IllustrationFrame {...props}>
-      <Path d="M56 62v52h88V62" fill={white} />
-      <Path d="M58 32h84l10 24H48z" fill={white} />
-      <Path d="M48 56h26v2a13 11 0 0 1-26 0z" fill={brand} />
-      <Path d="M74 56h26v2a13 11 0 0 1-26 0z" fill={white} />
-      <Path d="M100 56h26v2a13 11 0 0 1-26 0z" fill={brand} />
-      <Path d="M126 56h26v2a13 11 0 0 1-26 0z" fill={white} />
-      <Rect x={66} y={80} width={38} height={22} rx={3} fill={tint} />
-      <Path d="M114 114V80h20v34" fill={highlight} />
-      <Path d="M44 114h112" />
+      <ShopShapes />
       <Circle cx={148} cy={32} r={14} fill={outline} />
       <Path d="M142 32h12" stroke={white} strokeWidth={3} />
     </IllustrationFrame>

@@ -1,8 +1,10 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { artworkColors } from '../../styles/palettes';
+import ShopShapes from './ShopShapes';
+import StripShapes from './StripShapes';
 
-const { outline, white, brand, brandLight, brandLighter, highlight, tint } =
+const { outline, white, brand, brandLight, brandLighter, highlight } =
   artworkColors;
 
 export default function WelcomeIllustration({ width = 390, height = 256 }) {
@@ -24,15 +26,7 @@ export default function WelcomeIllustration({ width = 390, height = 256 }) {
         <Circle cx={195} cy={176} r={164} fill={brandLight} stroke="none" />
         <Circle cx={195} cy={176} r={120} fill={brandLighter} stroke="none" />
         <G transform="translate(35 41.6) scale(1.6)" strokeWidth={1.25}>
-          <Path d="M56 62v52h88V62" fill={white} />
-          <Path d="M58 32h84l10 24H48z" fill={white} />
-          <Path d="M48 56h26v2a13 11 0 0 1-26 0z" fill={brand} />
-          <Path d="M74 56h26v2a13 11 0 0 1-26 0z" fill={white} />
-          <Path d="M100 56h26v2a13 11 0 0 1-26 0z" fill={brand} />
-          <Path d="M126 56h26v2a13 11 0 0 1-26 0z" fill={white} />
-          <Rect x={66} y={80} width={38} height={22} rx={3} fill={tint} />
-          <Path d="M114 114V80h20v34" fill={highlight} />
-          <Path d="M44 114h112" />
+          <ShopShapes />
           <Rect x={72} y={89} width={10} height={13} rx={2} fill={brand} />
           <Rect x={74} y={85.5} width={6} height={3.5} rx={1} fill={white} />
           <Rect x={86} y={92} width={13} height={10} rx={1} fill={white} />
@@ -49,13 +43,7 @@ export default function WelcomeIllustration({ width = 390, height = 256 }) {
         <Path d="M66 136v16h14v-16z" fill={brand} />
         <Path d="M56 166h14" />
         <G transform="translate(296 131) rotate(6)">
-          <Rect width={56} height={88} rx={10} fill={white} />
-          <Circle cx={17} cy={20} r={7} fill={highlight} />
-          <Circle cx={39} cy={20} r={7} fill={highlight} />
-          <Circle cx={17} cy={44} r={7} fill={highlight} />
-          <Circle cx={39} cy={44} r={7} fill={highlight} />
-          <Circle cx={17} cy={68} r={7} fill={highlight} />
-          <Circle cx={39} cy={68} r={7} fill={highlight} />
+          <StripShapes />
         </G>
         <Path d="M24 224h342" />
         <Path d="M92 56Q195 0 298 56" strokeDasharray="1 8" />

@@ -26,7 +26,7 @@ export default function CodeEntryView({
 }) {
   const { t } = useTranslation('signIn', { keyPrefix: 'code' });
   const showFailureToast = useFailureToast();
-  const verification = useVerifyCode(phone);
+  const verifyMutation = useVerifyCode(phone);
   const secondsUntilResend = useCountdown(resendAt);
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState(null);
@@ -44,11 +44,11 @@ export default function CodeEntryView({
 
   function submitCode(submittedCode) {
     hideToast();
-    verification.mutate(submittedCode, { onError: handleFailure });
+    verifyMutation.mutate(submittedCode, { onError: handleFailure });
   }
 
   function changeCode(nextCode) {
-    if (verification.isPending || nextCode === code) {
+    if (verifyMutation.isPending || nextCode === code) {
       return;
     }
     setCode(nextCode);
@@ -75,7 +75,7 @@ export default function CodeEntryView({
         <ActionButton
           label={t('verify')}
           isDisabled={code.length < OTP_LENGTH}
-          isLoading={verification.isPending}
+          isLoading={verifyMutation.isPending}
           onPress={() => submitCode(code)}
         />
       }

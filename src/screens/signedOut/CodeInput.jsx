@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, TextInput, View } from 'react-native';
 
-import Typography from '../../components/Typography';
+import FieldError from '../../components/FieldError';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { spacing } from '../../styles/tokens';
 import { parseOtpInput } from '../../utils/parseOtpInput';
@@ -59,18 +59,7 @@ export default function CodeInput({ code, error, onChangeCode }) {
           style={styles.input}
         />
       </Animated.View>
-      {hasError && (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          weight="bold"
-          color="danger"
-          align="center"
-          style={styles.error}
-        >
-          {error}
-        </Typography>
-      )}
+      <FieldError message={error} style={styles.error} />
     </View>
   );
 }
@@ -83,5 +72,5 @@ const styles = StyleSheet.create({
     opacity: 0.02,
     color: 'transparent',
   },
-  error: { marginTop: spacing.md },
+  error: { marginTop: spacing.md, textAlign: 'center' },
 });

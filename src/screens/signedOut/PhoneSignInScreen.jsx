@@ -23,11 +23,11 @@ export default function PhoneSignInScreen({ navigation }) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const { openTerms, openPrivacyPolicy } = useLegalPages();
   const showFailureToast = useFailureToast();
-  const codeRequest = useRequestCode();
+  const requestMutation = useRequestCode();
 
   function sendCode(phone) {
     hideToast();
-    codeRequest.mutate(phone, {
+    requestMutation.mutate(phone, {
       onSuccess: deadlines =>
         navigation.navigate('VerifyCode', { phone, ...deadlines }),
       onError: error =>
@@ -64,7 +64,10 @@ export default function PhoneSignInScreen({ navigation }) {
             {t('welcome.subtitle')}
           </Typography>
         )}
-        <PhoneForm isSubmitting={codeRequest.isPending} onSubmit={sendCode} />
+        <PhoneForm
+          isSubmitting={requestMutation.isPending}
+          onSubmit={sendCode}
+        />
         <Typography
           variant="caption"
           color="textSupporting"

@@ -10,10 +10,10 @@ export default function VerifyCodeScreen({ navigation, route }) {
   const { phone, resendAt, lockedUntil } = route.params;
   const { t } = useTranslation('signIn');
   const showFailureToast = useFailureToast();
-  const codeRequest = useRequestCode();
+  const requestMutation = useRequestCode();
 
   function resendCode() {
-    codeRequest.mutate(phone, {
+    requestMutation.mutate(phone, {
       onSuccess(deadlines) {
         navigation.replaceParams({ phone, ...deadlines });
         if (!deadlines.lockedUntil) {
@@ -26,7 +26,7 @@ export default function VerifyCodeScreen({ navigation, route }) {
 
   const viewProps = {
     phone,
-    isResending: codeRequest.isPending,
+    isResending: requestMutation.isPending,
     onResend: resendCode,
     onChangeNumber: () => navigation.goBack(),
   };

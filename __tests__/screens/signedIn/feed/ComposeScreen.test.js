@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createMember } from '../../../../dev/testing/factories';
 import { publishPost } from '../../../../dev/testing/feedFactories';
 import { fetchPosts } from '../../../../src/api/posts';
-import { pressButton } from '../../../support/directorySteps';
 import { PUBLISH_REQUEST, renderCompose } from '../../../support/feedSteps';
+import { pressButton } from '../../../support/inputSteps';
 
 const TEXT = 'Telvanta 40 arrived this morning.';
 const DAILY_POST_LIMIT = 10;

@@ -10,8 +10,8 @@ import {
   publishPost,
 } from '../../../../dev/testing/feedFactories';
 import { deletePost } from '../../../../src/api/posts';
-import { pressButton } from '../../../support/directorySteps';
 import { FEED_REQUEST, renderFeed } from '../../../support/feedSteps';
+import { pressButton } from '../../../support/inputSteps';
 
 const NEXT_PAGE_REQUEST = /\/posts\?cursor=/;
 

@@ -7,8 +7,8 @@ import {
   publishPost,
 } from '../../../../dev/testing/feedFactories';
 import { deletePost, fetchPost } from '../../../../src/api/posts';
-import { pressButton } from '../../../support/directorySteps';
 import { renderPost, sendComment } from '../../../support/feedSteps';
+import { pressButton } from '../../../support/inputSteps';
 
 const TEXT = 'Do you deliver to Kothrud?';
 

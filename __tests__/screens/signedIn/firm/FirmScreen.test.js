@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { blockFirm, fetchBlockedFirms } from '../../../../src/api/blockedFirms';
+import { deleteAccount } from '../../../../src/api/me';
 import {
   createStockedMedicine,
   openStockists,
-  pressButton,
 } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
 async function renderStockistList() {
@@ -16,7 +18,7 @@ async function renderStockistList() {
 }
 
 async function fetchBlockedFirmIds(member) {
-  const { items } = await member.httpClient.get('/me/blocked-firms');
+  const { items } = await fetchBlockedFirms(member.httpClient);
   return items.map(firm => firm.id);
 }
 
@@ -45,7 +47,7 @@ it('blocks a firm after confirmation', async () => {
 
 it('unblocks a blocked firm', async () => {
   const { app, member, stockist } = await renderStockistList();
-  await member.httpClient.put(`/me/blocked-firms/${stockist.firm.id}`);
+  await blockFirm(member.httpClient, stockist.firm.id);
   await pressButton(app, stockist.firm.name);
 
   await pressButton(app, 'Unblock');
@@ -67,7 +69,7 @@ it("offers neither Call nor Block on the user's own firm", async () => {
 
 it('says when the firm has been deleted', async () => {
   const { app, stockist } = await renderStockistList();
-  await stockist.httpClient.delete('/me');
+  await deleteAccount(stockist.httpClient);
 
   await pressButton(app, stockist.firm.name);
 

@@ -4,14 +4,13 @@ import { Platform } from 'react-native';
 import {
   chooseCity,
   fetchSavedFirm,
-  fillFields,
   installBackButton,
   renderFilledFirmSetup,
   renderFirmSetup,
   SAVE_REQUEST,
   submitDeletion,
 } from '../../../support/accountSteps';
-import { pressButton } from '../../../support/directorySteps';
+import { fillFields, pressButton } from '../../../support/inputSteps';
 
 const SUBMIT_LABEL = 'Submit for verification';
 const PENDING_TITLE = 'We are checking your licence';

@@ -8,8 +8,8 @@ import {
 import {
   createStockedMedicine,
   openMedicine,
-  pressButton,
 } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
 const CONTACT = { role: 'Trade enquiries', phone: '18001234567' };

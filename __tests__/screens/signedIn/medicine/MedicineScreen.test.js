@@ -6,7 +6,8 @@ import {
   createMember,
   generateName,
 } from '../../../../dev/testing/factories';
-import { openMedicine, pressButton } from '../../../support/directorySteps';
+import { openMedicine } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
 const PRESCRIPTION_NOTICE =

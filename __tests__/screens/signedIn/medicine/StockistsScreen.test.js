@@ -13,8 +13,8 @@ import {
   enterSearchText,
   openMedicine,
   openStockists,
-  pressButton,
 } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
 it('shows the area, badge and listing age of a stockist', async () => {

@@ -8,7 +8,7 @@ import {
   publishPost,
 } from '../../../../dev/testing/feedFactories';
 import { deletePost } from '../../../../src/api/posts';
-import { pressButton } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
 async function renderNotifications(member) {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createMember } from '../../../../dev/testing/factories';
 import { blockFirm, fetchBlockedFirms } from '../../../../src/api/blockedFirms';
 import { renderProfile } from '../../../support/accountSteps';
-import { pressButton } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 
 async function renderBlockedFirm() {
   const member = await createMember();

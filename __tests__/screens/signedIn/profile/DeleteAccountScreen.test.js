@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember } from '../../../../dev/testing/factories';
-import {
-  fillFields,
-  renderProfile,
-  submitDeletion,
-} from '../../../support/accountSteps';
-import { pressButton } from '../../../support/directorySteps';
+import { renderProfile, submitDeletion } from '../../../support/accountSteps';
+import { fillFields, pressButton } from '../../../support/inputSteps';
 
 async function renderFailedDeletion() {
   const app = await renderProfile(await createMember());

@@ -4,13 +4,12 @@ import { createCity, createMember } from '../../../../dev/testing/factories';
 import {
   chooseCity,
   fetchSavedFirm,
-  fillFields,
   installBackButton,
   renderEditProfile,
   renderProfile,
   SAVE_REQUEST,
 } from '../../../support/accountSteps';
-import { pressButton } from '../../../support/directorySteps';
+import { fillFields, pressButton } from '../../../support/inputSteps';
 
 const NEW_ADDRESS = { 'Address line': '7 Laxmi Road' };
 

@@ -4,10 +4,8 @@ import { createMember } from '../../../../dev/testing/factories';
 import { fetchCurrentUser } from '../../../../src/api/me';
 import { fetchSupportContact } from '../../../../src/api/support';
 import { renderProfile } from '../../../support/accountSteps';
-import {
-  createStockedMedicine,
-  pressButton,
-} from '../../../support/directorySteps';
+import { createStockedMedicine } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 
 const PREFS_REQUEST = 'PUT /me/notification-prefs';
 

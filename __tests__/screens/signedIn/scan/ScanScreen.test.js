@@ -2,17 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeCamera } from '../../../../dev/fakes/camera';
 import { createMember } from '../../../../dev/testing/factories';
+import { findButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
-async function openScan(cameraOptions) {
+async function renderScan(cameraOptions) {
   const camera = createFakeCamera(cameraOptions);
   const app = await renderApp({ member: await createMember(), camera });
   await app.openTab('Scan');
   return { ...app, camera };
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 function findSearchBox() {
@@ -21,7 +18,7 @@ function findSearchBox() {
 
 describe('recognised text', () => {
   it('searches for the best match', async () => {
-    const { user } = await openScan();
+    const { user } = await renderScan();
 
     await user.press(await findButton('Use best match'));
 
@@ -29,7 +26,7 @@ describe('recognised text', () => {
   });
 
   it('searches for another tapped line', async () => {
-    const { user } = await openScan();
+    const { user } = await renderScan();
 
     await user.press(await findButton('Paracetamol Tablets IP'));
 
@@ -37,13 +34,13 @@ describe('recognised text', () => {
   });
 
   it('disables Use best match until there is text', async () => {
-    await openScan({ scannerState: 'noText' });
+    await renderScan({ scannerState: 'noText' });
 
     expect(await findButton('Use best match')).toBeDisabled();
   });
 
   it("discards the previous pack's text on the next visit", async () => {
-    const { camera, openTab } = await openScan();
+    const { camera, openTab } = await renderScan();
     await findButton('PARACIP 500');
 
     await openTab('Search');
@@ -56,7 +53,7 @@ describe('recognised text', () => {
 
 describe('camera permission', () => {
   it('starts scanning once it is granted', async () => {
-    const { camera } = await openScan({ permission: 'undetermined' });
+    const { camera } = await renderScan({ permission: 'undetermined' });
     await screen.findByText('Allow camera access');
 
     await act(() => camera.answerPermissionRequest(true));
@@ -65,7 +62,7 @@ describe('camera permission', () => {
   });
 
   it('is not requested again after a refusal', async () => {
-    const { camera } = await openScan({ permission: 'undetermined' });
+    const { camera } = await renderScan({ permission: 'undetermined' });
 
     await act(() => camera.answerPermissionRequest(false));
 
@@ -74,7 +71,9 @@ describe('camera permission', () => {
   });
 
   it('starts scanning after it is granted in Settings', async () => {
-    const { camera, services, user } = await openScan({ permission: 'denied' });
+    const { camera, services, user } = await renderScan({
+      permission: 'denied',
+    });
 
     await user.press(await findButton('Open settings'));
     await act(() => camera.setState({ permission: 'granted' }));
@@ -86,7 +85,7 @@ describe('camera permission', () => {
 
 describe('camera', () => {
   it('stops while another tab is open', async () => {
-    const { camera, openTab } = await openScan();
+    const { camera, openTab } = await renderScan();
     expect(camera.getState().isRunning).toBe(true);
 
     await openTab('Search');
@@ -95,7 +94,7 @@ describe('camera', () => {
   });
 
   it('runs only while the app is in the foreground', async () => {
-    const { camera, setIsForeground } = await openScan();
+    const { camera, setIsForeground } = await renderScan();
 
     await setIsForeground(false);
     expect(camera.getState().isRunning).toBe(false);
@@ -105,7 +104,7 @@ describe('camera', () => {
   });
 
   it('turns the torch on and off', async () => {
-    const { camera, user } = await openScan();
+    const { camera, user } = await renderScan();
 
     await user.press(await findButton('Turn torch on'));
     expect(camera.getState().isTorchOn).toBe(true);
@@ -115,14 +114,14 @@ describe('camera', () => {
   });
 
   it('offers no torch on a phone without one', async () => {
-    await openScan({ hasTorch: false });
+    await renderScan({ hasTorch: false });
     await findButton('PARACIP 500');
 
     expect(screen.queryByRole('button', { name: /torch/ })).toBeNull();
   });
 
   it('offers typing on a phone that cannot scan', async () => {
-    const { user } = await openScan({ scannerState: 'unavailable' });
+    const { user } = await renderScan({ scannerState: 'unavailable' });
     await screen.findByText('This phone cannot scan');
 
     await user.press(await findButton('Type instead'));
@@ -131,7 +130,7 @@ describe('camera', () => {
   });
 
   it('restarts after an error', async () => {
-    const { camera, user } = await openScan({ scannerState: 'error' });
+    const { camera, user } = await renderScan({ scannerState: 'error' });
     const retryButton = await findButton('Try again');
 
     camera.setState({ scannerState: 'reading' });

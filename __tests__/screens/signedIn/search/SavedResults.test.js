@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../../../dev/testing/factories';
-import { enterSearchText, pressButton } from '../../../support/directorySteps';
+import { enterSearchText } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
 async function renderWithSavedResults() {

@@ -4,11 +4,8 @@ import {
   createMedicine,
   createMember,
 } from '../../../../dev/testing/factories';
-import {
-  enterSearchText,
-  openMedicine,
-  pressButton,
-} from '../../../support/directorySteps';
+import { enterSearchText, openMedicine } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
 async function renderSearch(memberFields) {

@@ -9,7 +9,7 @@ import {
   buildStockReport,
   fetchListedNames,
 } from '../../../../dev/testing/stockFactories';
-import { pressButton } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderStockList } from '../../../support/stockSteps';
 
 const PREVIEW_REQUEST = 'POST /me/stock/import-preview';

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createMedicine } from '../../../../dev/testing/factories';
 import { runSql } from '../../../../dev/testing/runSql';
 import { fetchListedNames } from '../../../../dev/testing/stockFactories';
-import { pressButton } from '../../../support/directorySteps';
+import { pressButton } from '../../../support/inputSteps';
 import { renderStockList } from '../../../support/stockSteps';
 
 let medicine;

@@ -7,12 +7,12 @@ import PaginatedList from '../../../components/PaginatedList';
 import VerificationBanner from '../../../components/VerificationBanner';
 import { useFailureToast } from '../../../hooks/useFailureToast';
 import { useFeed } from '../../../hooks/useFeed';
+import { useOpenFirm } from '../../../hooks/useOpenFirm';
 import { sizes, spacing } from '../../../styles/tokens';
 import EmptyFeedView from './EmptyFeedView';
 import FeedRow from './FeedRow';
 import NewPostsPill from './NewPostsPill';
 import PostSkeleton from './PostSkeleton';
-import { useOpenFirm } from './useOpenFirm';
 
 const SKELETON_CARD_COUNT = 4;
 

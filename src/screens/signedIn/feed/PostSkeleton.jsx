@@ -1,20 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card';
+import LoadingRegion from '../../../components/LoadingRegion';
 import Skeleton from '../../../components/Skeleton';
 import { radius, sizes, spacing } from '../../../styles/tokens';
 
 export default function PostSkeleton({ cardCount = 1 }) {
-  const { t } = useTranslation('common');
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.stack}
-    >
+    <LoadingRegion style={styles.stack}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} style={styles.stack}>
           <View style={styles.header}>
@@ -32,7 +25,7 @@ export default function PostSkeleton({ cardCount = 1 }) {
           <Skeleton width="72%" />
         </Card>
       ))}
-    </View>
+    </LoadingRegion>
   );
 }
 

@@ -11,12 +11,12 @@ import { showToast } from '../../../components/ToastHost';
 import { useComments } from '../../../hooks/useComments';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useOpenFirm } from '../../../hooks/useOpenFirm';
 import { spacing } from '../../../styles/tokens';
 import CommentForm from './CommentForm';
 import CommentList from './CommentList';
 import MenuSheet from './menu/MenuSheet';
 import PostCard from './PostCard';
-import { useOpenFirm } from './useOpenFirm';
 import { useScrollToEnd } from './useScrollToEnd';
 
 export default function PostThread({

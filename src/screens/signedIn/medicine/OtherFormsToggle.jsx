@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../../components/Icon';
 import ListItem from '../../../components/ListItem';
 import { spacing } from '../../../styles/tokens';
-import { formatCount } from '../../../utils/formatCount';
 
 export default function OtherFormsToggle({ count, isExpanded, onPress }) {
   const { t } = useTranslation('medicine');
@@ -12,9 +11,7 @@ export default function OtherFormsToggle({ count, isExpanded, onPress }) {
   return (
     <ListItem
       title={t('substitutes.otherForms')}
-      subtitle={t('substitutes.otherFormCount', {
-        formattedCount: formatCount(count),
-      })}
+      subtitle={t('substitutes.otherFormCount', { count })}
       trailing={
         <Icon
           name={isExpanded ? 'chevron-up' : 'chevron-down'}

@@ -6,7 +6,6 @@ import IconTile from '../../../components/IconTile';
 import ListItem from '../../../components/ListItem';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../styles/tokens';
-import { formatCount } from '../../../utils/formatCount';
 
 /**
  * The heading of the first substitute group, or the reason why that group is
@@ -40,10 +39,7 @@ export default function SameFormHeader({ medicine }) {
   }
   return (
     <SectionHeader
-      title={t('substitutes.count', {
-        count,
-        formattedCount: formatCount(count),
-      })}
+      title={t('substitutes.count', { count })}
       caption={t('substitutes.order')}
     />
   );

@@ -1,19 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../components/Notice';
 import PaginatedList from '../../../components/PaginatedList';
+import { useOpenFirm } from '../../../hooks/useOpenFirm';
 import StockistCard from './StockistCard';
 import StockistSkeleton from './StockistSkeleton';
 
 export default function StockistList(listProps) {
   const { t } = useTranslation('medicine');
-  const navigation = useNavigation();
-  const openFirm = useCallback(
-    firm => navigation.navigate('Firm', { firmId: firm.id }),
-    [navigation],
-  );
+  const openFirm = useOpenFirm();
 
   return (
     <PaginatedList

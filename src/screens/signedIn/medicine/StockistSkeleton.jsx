@@ -1,22 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card';
+import LoadingRegion from '../../../components/LoadingRegion';
 import Skeleton from '../../../components/Skeleton';
 import { radius, sizes, spacing } from '../../../styles/tokens';
 
 const CARD_COUNT = 3;
 
 export default function StockistSkeleton() {
-  const { t } = useTranslation('common');
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.list}
-    >
+    <LoadingRegion style={styles.list}>
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <View style={styles.lines}>
@@ -31,7 +24,7 @@ export default function StockistSkeleton() {
           />
         </Card>
       ))}
-    </View>
+    </LoadingRegion>
   );
 }
 

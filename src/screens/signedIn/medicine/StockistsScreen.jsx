@@ -12,7 +12,6 @@ import { useMedicine } from '../../../hooks/useMedicine';
 import { useOwnCity } from '../../../hooks/useOwnCity';
 import { useMedicineStockists } from '../../../hooks/useStockists';
 import { spacing } from '../../../styles/tokens';
-import { formatCount } from '../../../utils/formatCount';
 import CityPickerSheet from '../firm/CityPickerSheet';
 import CompanyContactButton from './CompanyContactButton';
 import NoStockistsView from './NoStockistsView';
@@ -57,11 +56,7 @@ export default function StockistsScreen({ navigation, route }) {
   );
   const listHeader = count > 0 && (
     <SectionHeader
-      title={t('stockists.count', {
-        count,
-        formattedCount: formatCount(count),
-        city: city.name,
-      })}
+      title={t('stockists.count', { count, city: city.name })}
       caption={t('stockists.order')}
       style={styles.listHeader}
     />

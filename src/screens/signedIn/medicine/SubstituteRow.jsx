@@ -8,7 +8,6 @@ import Icon from '../../../components/Icon';
 import Typography from '../../../components/Typography';
 import { sizes, spacing } from '../../../styles/tokens';
 import { capitalizeText } from '../../../utils/capitalizeText';
-import { formatCount } from '../../../utils/formatCount';
 import { formatPack } from '../../../utils/formatPack';
 import { formatRupees } from '../../../utils/formatRupees';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -72,7 +71,6 @@ function SubstituteRow({
           >
             {t('stockists.count', {
               count: stockistCount,
-              formattedCount: formatCount(stockistCount),
               city: cityName,
             })}
           </Typography>

@@ -6,7 +6,6 @@ import Typography from '../../../components/Typography';
 import { useStockSummary } from '../../../hooks/useStockList';
 import { createThemedStyles } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
-import { formatCount } from '../../../utils/formatCount';
 
 function DataRow({ icon, text }) {
   const styles = useStyles();
@@ -24,9 +23,7 @@ function DataRow({ icon, text }) {
 function FirmDataRows() {
   const { t } = useTranslation('profile', { keyPrefix: 'delete.items' });
   const count = useStockSummary().data?.totalCount;
-  const stockText = count
-    ? t('countedStock', { count, formattedCount: formatCount(count) })
-    : t('stock');
+  const stockText = count ? t('countedStock', { count }) : t('stock');
 
   return (
     <>

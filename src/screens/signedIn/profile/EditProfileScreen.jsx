@@ -7,9 +7,9 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { showToast } from '../../../components/ToastHost';
 import VerificationBanner from '../../../components/VerificationBanner';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import FirmFormLayout from '../firm/form/FirmFormLayout';
 import { useFirmForm } from '../firm/form/useFirmForm';
-import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 
 export default function EditProfileScreen({ navigation }) {
   const { t } = useTranslation('profile', { keyPrefix: 'edit' });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import IconTile from '../../../components/IconTile';
 import ListItem from '../../../components/ListItem';
 import { useStockSummary } from '../../../hooks/useStockList';
-import { formatCount } from '../../../utils/formatCount';
 import { formatDaysAgo } from '../../../utils/formatTimeAgo';
 
 export default function StockListItem({ onPress }) {
@@ -19,7 +18,6 @@ export default function StockListItem({ onPress }) {
     }
     return t('summary', {
       count: summary.totalCount,
-      formattedCount: formatCount(summary.totalCount),
       age: formatDaysAgo(summary.updatedAt),
     });
   }

@@ -11,7 +11,6 @@ import Typography from '../../../components/Typography';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { useFailureToast } from '../../../hooks/useFailureToast';
 import { useSaveImport } from '../../../hooks/useStockList';
-import { buildCountOptions } from '../../../utils/formatCount';
 import ImportRowList from './ImportRowList';
 import ImportTabs from './ImportTabs';
 import ReplaceListButton from './ReplaceListButton';
@@ -36,8 +35,8 @@ export default function ImportReview({ fileName, rows, onClose }) {
   const [status, setStatus] = useState(() => getInitialStatus(groups));
   const { mutate, isPending: isSaving, isSuccess: isSaved } = useSaveImport();
   const discard = useDiscardConfirmation(hasDecisions && !isSaved);
-  const countOptions = buildCountOptions(medicineIds.length);
-  const hasMatches = medicineIds.length > 0;
+  const matchCount = medicineIds.length;
+  const hasMatches = matchCount > 0;
 
   // After the render that has lifted the discard confirmation.
   useEffect(() => {
@@ -50,7 +49,8 @@ export default function ImportReview({ fileName, rows, onClose }) {
     mutate(
       { medicineIds, mappings, replacesList },
       {
-        onSuccess: () => showToast({ title: t('review.saved', countOptions) }),
+        onSuccess: () =>
+          showToast({ title: t('review.saved', { count: matchCount }) }),
         onError: error =>
           showFailureToast(error, {
             onRetry: () => saveImport({ replacesList }),
@@ -94,7 +94,7 @@ export default function ImportReview({ fileName, rows, onClose }) {
           }
         >
           <ActionButton
-            label={t('review.add', countOptions)}
+            label={t('review.add', { count: matchCount })}
             isDisabled={!hasMatches}
             isLoading={isSaving}
             onPress={() => saveImport({ replacesList: false })}

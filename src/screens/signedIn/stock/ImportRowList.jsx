@@ -6,7 +6,6 @@ import EmptyListView from '../../../components/EmptyListView';
 import IconTile from '../../../components/IconTile';
 import Notice from '../../../components/Notice';
 import { sizes, spacing } from '../../../styles/tokens';
-import { buildCountOptions } from '../../../utils/formatCount';
 import ImportRow from './ImportRow';
 import MedicinePickerSheet from './MedicinePickerSheet';
 import ReviewCard from './ReviewCard';
@@ -92,7 +91,7 @@ export default function ImportRowList({
         ListHeaderComponent={
           hasStockNotice ? (
             <Notice
-              text={t('review.outOfStock', buildCountOptions(outOfStockCount))}
+              text={t('review.outOfStock', { count: outOfStockCount })}
               style={styles.notice}
             />
           ) : null

@@ -6,7 +6,7 @@ import Surface from '../../../components/Surface';
 import Typography from '../../../components/Typography';
 import { createThemedStyles } from '../../../styles/theme';
 import { radius, sizes, spacing } from '../../../styles/tokens';
-import { buildCountOptions, formatCount } from '../../../utils/formatCount';
+import { formatCount } from '../../../utils/formatCount';
 
 const TABS = [
   { status: 'matched', icon: 'checkmark-circle', color: 'positive' },
@@ -56,7 +56,7 @@ export default function ImportTabs({
           {fileName}
         </Typography>
         <Typography color="textSupporting">
-          {t('review.rowCount', buildCountOptions(rowCount))}
+          {t('review.rowCount', { count: rowCount })}
         </Typography>
       </View>
       <View role="tablist" style={styles.row}>

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import CardRow from '../../../components/CardRow';
 import IconButton from '../../../components/IconButton';
-import { useThemeColors } from '../../../styles/theme';
+import Spinner from '../../../components/Spinner';
 import { sizes, spacing } from '../../../styles/tokens';
 import { formatDaysAgo } from '../../../utils/formatTimeAgo';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -16,7 +16,6 @@ function ListingRow({
   ...rowProps
 }) {
   const { t } = useTranslation('stock');
-  const colors = useThemeColors();
   const [isRemoving, setIsRemoving] = useState(false);
   const age = t('list.updated', { age: formatDaysAgo(updatedAt) });
 
@@ -34,7 +33,7 @@ function ListingRow({
         details={joinDetails(medicine.company.name, age)}
       />
       {isRemoving ? (
-        <ActivityIndicator color={colors.brandStroke} style={styles.action} />
+        <Spinner style={styles.action} />
       ) : (
         <IconButton
           icon="trash-outline"

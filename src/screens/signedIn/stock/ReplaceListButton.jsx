@@ -4,7 +4,6 @@ import ConfirmSheet from '../../../components/ConfirmSheet';
 import TextButton from '../../../components/TextButton';
 import { useFailureToast } from '../../../hooks/useFailureToast';
 import { useReplacePreview } from '../../../hooks/useImportPreview';
-import { buildCountOptions } from '../../../utils/formatCount';
 
 /** Calls `onConfirm` only after the user has seen how many listings will go. */
 export default function ReplaceListButton({
@@ -14,10 +13,10 @@ export default function ReplaceListButton({
 }) {
   const { t } = useTranslation('stock');
   const showFailureToast = useFailureToast();
-  const preview = useReplacePreview();
+  const previewMutation = useReplacePreview();
 
   function openConfirmation() {
-    preview.mutate(medicineIds, {
+    previewMutation.mutate(medicineIds, {
       onError: error => showFailureToast(error, { onRetry: openConfirmation }),
     });
   }
@@ -30,18 +29,18 @@ export default function ReplaceListButton({
         onPress={openConfirmation}
       />
       <ConfirmSheet
-        isVisible={preview.isPending || preview.isSuccess}
+        isVisible={previewMutation.isPending || previewMutation.isSuccess}
         title={t('replace.title')}
         message={
-          preview.isSuccess
-            ? t('replace.message', buildCountOptions(preview.data))
+          previewMutation.isSuccess
+            ? t('replace.message', { count: previewMutation.data })
             : t('replace.counting')
         }
         confirmLabel={t('replace.confirm')}
         isDestructive
-        isLoading={preview.isPending || isSaving}
+        isLoading={previewMutation.isPending || isSaving}
         onConfirm={onConfirm}
-        onClose={preview.reset}
+        onClose={previewMutation.reset}
       />
     </>
   );

@@ -11,16 +11,15 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFailureToast } from '../../../hooks/useFailureToast';
 import { useConfirmStock } from '../../../hooks/useStockList';
 import { spacing } from '../../../styles/tokens';
-import { buildCountOptions } from '../../../utils/formatCount';
 import { getStockVisibility } from '../../../utils/getStockVisibility';
 
 function ConfirmStockItem() {
   const { t } = useTranslation('stock');
   const showFailureToast = useFailureToast();
-  const confirmation = useConfirmStock();
+  const confirmMutation = useConfirmStock();
 
   function confirmStock() {
-    confirmation.mutate(undefined, {
+    confirmMutation.mutate(undefined, {
       onSuccess: () => showToast({ title: t('list.confirmed') }),
       onError: error => showFailureToast(error, { onRetry: confirmStock }),
     });
@@ -35,7 +34,7 @@ function ConfirmStockItem() {
         <TextButton
           label={t('list.confirmAction')}
           aria-label={t('list.confirmLabel')}
-          isDisabled={confirmation.isPending}
+          isDisabled={confirmMutation.isPending}
           onPress={confirmStock}
         />
       }
@@ -71,7 +70,7 @@ export default function StockListHeader({ totalCount, onImport }) {
         <>
           <ConfirmStockItem />
           <SectionHeader
-            title={t('list.count', buildCountOptions(totalCount))}
+            title={t('list.count', { count: totalCount })}
             caption={isVisible && t('list.shownIn', { city: firm.city })}
           />
         </>

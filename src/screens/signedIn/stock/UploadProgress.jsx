@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import EmptyListView from '../../../components/EmptyListView';
 import IconTile from '../../../components/IconTile';
-import { createThemedStyles, useThemeColors } from '../../../styles/theme';
+import Spinner from '../../../components/Spinner';
+import { createThemedStyles } from '../../../styles/theme';
 import { radius, sizes, spacing } from '../../../styles/tokens';
 
 /** `progress` runs from 0 to 1. At 1 the server is matching the rows. */
 export default function UploadProgress({ fileName, progress }) {
   const { t } = useTranslation('stock');
   const styles = useStyles();
-  const colors = useThemeColors();
   const percent = Math.floor(progress * 100);
   const isSent = percent >= 100;
   const title = isSent
@@ -30,7 +30,7 @@ export default function UploadProgress({ fileName, progress }) {
       message={fileName}
     >
       {isSent ? (
-        <ActivityIndicator aria-label={title} color={colors.brandStroke} />
+        <Spinner />
       ) : (
         <View
           accessible

@@ -6,8 +6,8 @@ import {
   publishPost,
 } from '../../../../../dev/testing/feedFactories';
 import { fetchBlockedFirms } from '../../../../../src/api/blockedFirms';
-import { pressButton } from '../../../../support/directorySteps';
 import { renderFeed, renderPost } from '../../../../support/feedSteps';
+import { pressButton } from '../../../../support/inputSteps';
 
 let reader, author, post;
 

@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import {
   fetchSavedFirm,
-  fillFields,
   renderFilledFirmSetup,
   renderFirmSetup,
 } from '../../../../support/accountSteps';
-import { pressButton } from '../../../../support/directorySteps';
+import { fillFields, pressButton } from '../../../../support/inputSteps';
 
 const LICENCE_LABEL = 'Drug licence number';
 const THREE_LICENCES = '20b 12345, 21b 12346, 20g 12347';

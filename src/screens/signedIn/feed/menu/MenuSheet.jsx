@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionButton from '../../../../components/ActionButton';
+import ConfirmButtons from '../../../../components/ConfirmButtons';
 import ModalSheet from '../../../../components/ModalSheet';
 import Typography from '../../../../components/Typography';
 import { useCurrentUser } from '../../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { useOpenFirm } from '../useOpenFirm';
+import { useOpenFirm } from '../../../../hooks/useOpenFirm';
 import MenuOptions from './MenuOptions';
 import ReportReasons from './ReportReasons';
 import { useMenuActions } from './useMenuActions';
@@ -45,19 +46,13 @@ export default function MenuSheet({
         </Typography>
       ),
       footer: (
-        <>
-          <ActionButton
-            label={confirmLabel}
-            variant="destructive"
-            isLoading={actions.isPending}
-            onPress={() => onConfirm()}
-          />
-          <ActionButton
-            label={t('common:cancel')}
-            variant="outline"
-            onPress={onClose}
-          />
-        </>
+        <ConfirmButtons
+          confirmLabel={confirmLabel}
+          isDestructive
+          isLoading={actions.isPending}
+          onConfirm={onConfirm}
+          onCancel={onClose}
+        />
       ),
     };
   }

@@ -1,4 +1,8 @@
-import { updateCachedItems, updateCachedPages } from './pageCache';
+import {
+  getCachedItems,
+  updateCachedItems,
+  updateCachedPages,
+} from './pageCache';
 import { queryKeys } from './queryKeys';
 
 function updateFeeds(queryClient, updatePosts) {
@@ -15,11 +19,9 @@ function cancelFeedRefetches(queryClient) {
 }
 
 export function findFeedPost(queryClient, postId) {
-  return queryClient
-    .getQueriesData({ queryKey: queryKeys.feed() })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(page => page.items)
-    .find(post => post.id === postId && !post.isRemoved);
+  return getCachedItems(queryClient, queryKeys.feed()).find(
+    post => post.id === postId && !post.isRemoved,
+  );
 }
 
 export function updateFeedPost(queryClient, postId, updatePost) {

@@ -1,5 +1,12 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
+export function getCachedItems(queryClient, queryKey) {
+  return queryClient
+    .getQueriesData({ queryKey })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(page => page.items);
+}
+
 /**
  * Applies `updatePage(page, index)` to every cached page under `queryKey`, of
  * paginated and of single-page queries.

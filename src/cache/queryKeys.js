@@ -9,7 +9,7 @@ function buildKey(...parts) {
   return parts;
 }
 
-// The first part names the resource, which store/offlineCache.js retains by.
+// The first part names the resource, which offlineCache.js retains by.
 export const queryKeys = {
   currentUser: () => buildKey('currentUser'),
   support: () => buildKey('support'),

@@ -1,8 +1,8 @@
 import { hashKey } from '@tanstack/react-query';
 
+import { getCachedItems } from './pageCache';
 import { updateFeedPost } from './postCache';
 import { queryKeys } from './queryKeys';
-import { getCachedNotifications } from './useNotifications';
 
 // A city-wide event or a server restart reaches thousands of phones at once, so
 // each phone waits for a random part of these windows. The more phones that a
@@ -62,7 +62,11 @@ export function createLiveUpdater(queryClient) {
 
   // The server keeps at most one unread feed notice for each user.
   function canReceiveFeedNotice() {
-    const hasUnreadNotice = getCachedNotifications(queryClient).some(
+    const notifications = getCachedItems(
+      queryClient,
+      queryKeys.notifications(),
+    );
+    const hasUnreadNotice = notifications.some(
       ({ type, read }) => type === 'feed' && !read,
     );
     return getUser().notificationPrefs.feed && !hasUnreadNotice;

@@ -6,8 +6,8 @@ import {
 
 import { createFakeStorage } from '../../dev/fakes/storage';
 import { ApiError } from '../../src/api/ApiError';
-import { queryKeys } from '../../src/hooks/queryKeys';
-import { createPersistOptions } from '../../src/store/offlineCache';
+import { createPersistOptions } from '../../src/cache/offlineCache';
+import { queryKeys } from '../../src/cache/queryKeys';
 
 const ONE_MEGABYTE = 1_000_000;
 

@@ -1,6 +1,6 @@
 const KEY_PREFIX = 'query:';
 
-// For each resource of hooks/queryKeys.js that works offline: how many of its
+// For each resource of queryKeys.js that works offline: how many of its
 // most recently fetched queries are stored, and how many pages of each. Five
 // pages of the longest posts stay under 1 MB; Android cannot read 2 MB back.
 const RETENTION_BY_RESOURCE = {

@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
+
 import { useServices } from '../hooks/useServices';
 import { createPersistOptions } from './offlineCache';
 

@@ -1,7 +1,7 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
-import { queryKeys } from '../../src/hooks/queryKeys';
-import { startLiveUpdates } from '../../src/hooks/useLiveUpdates';
+import { queryKeys } from '../../src/cache/queryKeys';
+import { startLiveUpdates } from '../../src/cache/startLiveUpdates';
 import { createStreamServices } from '../support/createStreamServices';
 
 const FEED_KEY = queryKeys.feed('city-1', null);
