@@ -1,17 +1,18 @@
 """Tests call the app through HTTP on a temporary, migrated database, with real commits."""
 
-import itertools
+import asyncio
 
 import hypothesis
 import pytest
+from typer.testing import CliRunner
 
+from dawakosh import cli
 from dawakosh.app import create_app
 from dawakosh.core.database import Base, create_database_engine, create_session_factory
-from dawakosh.core.services import Services
-from dawakosh.core.settings import ApiSettings
+from dawakosh.core.dependencies import AppContext
 from dev.provisioning import create_temporary_database
 from tests.factories.accounts import create_member, create_operator
-from tests.support import TOKEN_SECRET, FakeClock, OtpOutbox, create_client
+from tests.support import FakeClock, OtpOutbox, build_services, build_settings, create_client
 
 pytest_plugins = ["tests.live_server"]
 
@@ -27,7 +28,7 @@ def database_url():
 
 @pytest.fixture(scope="session")
 async def engine(database_url):
-    engine = create_database_engine(database_url, pool_size=3)
+    engine = create_database_engine(database_url, pool_size=8)
     yield engine
     await engine.dispose()
 
@@ -54,32 +55,24 @@ def otp_outbox():
 
 @pytest.fixture
 def settings(database_url):
-    return ApiSettings(
-        database_url=database_url,
-        database_pool_size=5,
-        token_secret=TOKEN_SECRET,
-        otp_secret="test-otp-secret-0123456789abcdef00",
-        operating_entity="Example Trade Services",
-        support_email="support@dawakosh.example",
-        support_phone="+912024450000",
-    )
+    return build_settings(database_url)
 
 
 @pytest.fixture
 def services(clock, otp_outbox):
-    codes = itertools.count(731_942)
-    return Services(
-        get_time=clock.get_time,
-        generate_otp=lambda: str(next(codes)),
-        dispatch_otp=otp_outbox.dispatch_otp,
-    )
+    return build_services(clock, otp_outbox)
+
+
+@pytest.fixture(scope="session")
+def shared_app(database_url):
+    """Building the routes takes longer than most tests run, so they share one app."""
+    return create_app(build_settings(database_url), build_services(FakeClock(), OtpOutbox()))
 
 
 @pytest.fixture
-async def app(session, settings, services):
-    app = create_app(settings, services)
-    async with app.router.lifespan_context(app):
-        yield app
+def app(shared_app, engine, session, settings, services):
+    shared_app.state.context = AppContext(settings, services, create_session_factory(engine))
+    return shared_app
 
 
 @pytest.fixture
@@ -97,3 +90,14 @@ async def member(session):
 @pytest.fixture
 async def operator(session):
     return await create_operator(session)
+
+
+@pytest.fixture
+def run_command(session, database_url):
+    """Run a command in another thread, where it can start an event loop of its own."""
+
+    async def invoke_command(*arguments, database_url=database_url):
+        environment = {"DATABASE_URL": database_url}
+        return await asyncio.to_thread(CliRunner().invoke, cli.app, arguments, env=environment)
+
+    return invoke_command

@@ -2,9 +2,7 @@
 
 from collections.abc import Iterator
 
-from dawakosh.catalogue_maintenance.cells import (
-    InvalidRowError,
-)
+from dawakosh.catalogue_maintenance.cells import InvalidRowError
 from dawakosh.catalogue_maintenance.columns import find_columns
 from dawakosh.catalogue_maintenance.row_parser import CatalogueRow, parse_row
 from dawakosh.catalogue_maintenance.schemas import MAX_LISTED_ERROR_COUNT, CatalogueRowErrorOutput

@@ -27,9 +27,7 @@ from dawakosh.catalogue_maintenance.cells import (
     parse_schedule,
 )
 from dawakosh.catalogue_maintenance.columns import CatalogueColumns
-from dawakosh.core.spreadsheets import (
-    SpreadsheetRow,
-)
+from dawakosh.core.spreadsheets import SpreadsheetRow
 
 
 class OptionalValues(NamedTuple):

@@ -135,9 +135,8 @@ class ChangeCounts(NamedTuple):
 
 
 async def configure_bulk_transaction(session: AsyncSession) -> None:
-    """Sort each batch in memory, and skip JIT compilation, which every batch would repeat."""
+    """Let PostgreSQL sort each batch in memory."""
     await session.execute(text("SET LOCAL work_mem = '64MB'"))
-    await session.execute(text("SET LOCAL jit = off"))
 
 
 def encode_rows(rows: Iterable[CatalogueRow]) -> str:

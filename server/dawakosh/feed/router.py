@@ -1,14 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Header
+from fastapi import BackgroundTasks, Header
 
 from dawakosh.auth.dependencies import create_member_router
-from dawakosh.core.dependencies import Now, PageQuery, Transaction
+from dawakosh.core.dependencies import Context, Now, PageQuery, Transaction
 from dawakosh.core.error_responses import declare_errors
 from dawakosh.core.schemas import Page
 from dawakosh.feed import comments, posts, reports
-from dawakosh.feed.fan_out import FanOut, provide_fan_out
+from dawakosh.feed.fan_out import announce_post
 from dawakosh.feed.models import PostTag
 from dawakosh.feed.schemas import CommentInput, CommentOutput, PostInput, PostOutput, ReportInput
 from dawakosh.firms.dependencies import CurrentFirm
@@ -24,7 +24,6 @@ IdempotencyKey = Annotated[
 ]
 
 router = create_member_router("Feed")
-router.include_router(APIRouter(lifespan=provide_fan_out))
 
 
 @router.get(
@@ -54,7 +53,7 @@ async def create_post(
     author: CurrentFirm,
     session: Transaction,
     now: Now,
-    fan_out: FanOut,
+    context: Context,
     background_tasks: BackgroundTasks,
     idempotency_key: IdempotencyKey = None,
 ) -> PostOutput:
@@ -62,7 +61,7 @@ async def create_post(
         session, author, city_id, body, idempotency_key=idempotency_key, now=now
     )
     if is_new:
-        background_tasks.add_task(fan_out.announce_post, post.id)
+        background_tasks.add_task(announce_post, context.session_factory, post.id)
     return PostOutput.model_validate(post)
 
 

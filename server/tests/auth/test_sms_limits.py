@@ -19,6 +19,15 @@ async def test_resend_within_thirty_seconds_is_refused(client, clock):
     assert (response.status_code, response.json()["retryAfter"]) == (429, 1)
 
 
+async def test_refused_resend_sends_nothing(client, clock, otp_outbox):
+    await request_code(client)
+    clock.advance(seconds=29)
+
+    await request_code(client)
+
+    assert len(otp_outbox.messages) == 1
+
+
 async def test_concurrent_requests_send_one_sms(client, otp_outbox):
     await asyncio.gather(*(request_code(client) for _ in range(5)))
 

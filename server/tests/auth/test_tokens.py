@@ -1,19 +1,12 @@
 import jwt
 import pytest
 
+from tests.auth.token_requests import refresh_tokens, sign_out
 from tests.factories.accounts import build_bearer_headers, sign_in_user
 
 
 async def get_profile_status(client, access_token):
     return (await client.get("/me", headers=build_bearer_headers(access_token))).status_code
-
-
-async def refresh_tokens(client, refresh_token):
-    return await client.post("/auth/refresh", json={"refreshToken": refresh_token})
-
-
-async def sign_out(client, account):
-    return await client.post("/auth/sign-out", json={"refreshToken": account.tokens.refresh_token})
 
 
 async def rotate_twice(client, account):

@@ -1,9 +1,4 @@
-import asyncio
-
 import pytest
-from typer.testing import CliRunner
-
-from dawakosh.cli import app as cli_app
 
 HEADER = "name,company,pack,mrp,composition\n"
 VALID_ROW = "Pantavel 40,Nilgiri Remedies,10 tablets,118,Pantoprazole 40 mg\n"
@@ -11,15 +6,11 @@ INVALID_ROW = "Zolpanor 40,Konark Lifecare,10 tablets,,Pantoprazole 40 mg\n"
 
 
 @pytest.fixture
-def run_import(session, database_url, tmp_path):
+def run_import(run_command, tmp_path):
     async def invoke_command(file_text, *options):
         path = tmp_path / "catalogue.csv"
         path.write_text(file_text)
-        arguments = ["import-catalogue", str(path), *options]
-        # The command starts its own event loop.
-        return await asyncio.to_thread(
-            CliRunner().invoke, cli_app, arguments, env={"DATABASE_URL": database_url}
-        )
+        return await run_command("import-catalogue", str(path), *options)
 
     return invoke_command
 

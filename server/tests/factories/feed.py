@@ -1,4 +1,4 @@
-"""Factories of feed rows, which commit and use no allowance, and the feed's common requests."""
+"""Factories of feed rows. Each one commits, and uses no allowance."""
 
 from dawakosh.feed.models import Comment, Post, Report
 from tests.factories.accounts import create_member
@@ -29,62 +29,6 @@ async def hide_post(session, post):
     for reporter in reporters:
         await create_report(session, reporter, post)
     return reporters
-
-
-async def send_post(client, author, *, idempotency_key=None, now=START_TIME, **body):
-    return await client.post(
-        f"/cities/{author.firm.city_id}/posts",
-        json={"text": POST_TEXT} | body,
-        headers=_build_draft_headers(author, idempotency_key, now),
-    )
-
-
-async def send_comment(client, author, post, *, idempotency_key=None, now=START_TIME, **body):
-    return await client.post(
-        f"/posts/{post.id}/comments",
-        json={"text": COMMENT_TEXT} | body,
-        headers=_build_draft_headers(author, idempotency_key, now),
-    )
-
-
-async def send_report(client, reporter, target, **body):
-    path = f"/{target.__tablename__}/{target.id}/report"
-    return await client.post(path, json=body, headers=reporter.headers)
-
-
-async def send_verification(client, operator, account, reject_reason=None):
-    body = {
-        "verification": "rejected" if reject_reason else "verified",
-        "rejectReason": reject_reason,
-        "updatedAt": account.firm.updated_at.isoformat(),
-    }
-    path = f"/operator/firms/{account.firm.id}/verification"
-    (await client.put(path, json=body, headers=operator.headers)).raise_for_status()
-
-
-async def block_firm(client, account, blocked_account):
-    path = f"/me/blocked-firms/{blocked_account.firm.id}"
-    (await client.put(path, headers=account.headers)).raise_for_status()
-
-
-async def fetch_feed(client, viewer, **params):
-    path = f"/cities/{viewer.firm.city_id}/posts"
-    response = await client.get(path, params=params, headers=viewer.headers)
-    return response.raise_for_status().json()
-
-
-async def fetch_notifications(client, account, **params):
-    response = await client.get("/notifications", params=params, headers=account.headers)
-    return response.raise_for_status().json()
-
-
-def get_item_values(page, field_name):
-    return [item[field_name] for item in page["items"]]
-
-
-def _build_draft_headers(author, idempotency_key, now):
-    key_header = {"Idempotency-Key": idempotency_key} if idempotency_key else {}
-    return author.build_headers(now) | key_header
 
 
 async def _insert_row(session, model, columns):

@@ -3,8 +3,10 @@ from datetime import timedelta
 import pytest
 
 from tests.factories.accounts import create_member
-from tests.factories.feed import block_firm, create_comment, get_item_values, send_comment
-from tests.support import START_TIME
+from tests.factories.feed import create_comment
+from tests.feed.feed_requests import send_comment
+from tests.firms.profile_requests import block_firm
+from tests.support import START_TIME, get_item_values
 
 
 async def request_comments(client, viewer, post, **params):

@@ -1,13 +1,8 @@
 import asyncio
 
-from tests.factories.feed import (
-    create_post,
-    fetch_feed,
-    fetch_notifications,
-    get_item_values,
-    send_comment,
-    send_post,
-)
+from tests.factories.feed import create_post
+from tests.feed.feed_requests import fetch_feed, fetch_notifications, send_comment, send_post
+from tests.support import get_item_values
 
 DRAFT_KEY = "V1StGXR8_Z5jdHi6B-myT"
 

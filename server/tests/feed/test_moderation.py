@@ -3,14 +3,9 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.accounts import create_member
-from tests.factories.feed import (
-    create_comment,
-    create_report,
-    fetch_feed,
-    get_item_values,
-    hide_post,
-    send_report,
-)
+from tests.factories.feed import create_comment, create_report, hide_post
+from tests.feed.feed_requests import fetch_feed, send_report
+from tests.support import get_item_values
 
 DECISIONS = [
     ("POST", "/operator/posts/{post_id}/restore", "post.restored"),

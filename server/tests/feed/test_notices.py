@@ -8,15 +8,10 @@ from dawakosh.core.database import open_transaction
 from dawakosh.feed.notices import notify_city
 from dawakosh.notifications.models import Notification
 from tests.factories.accounts import create_member
-from tests.factories.feed import (
-    block_firm,
-    create_post,
-    fetch_notifications,
-    get_item_values,
-    send_comment,
-    send_post,
-)
-from tests.firms.profile_requests import edit_firm
+from tests.factories.feed import create_post
+from tests.feed.feed_requests import fetch_notifications, send_comment, send_post
+from tests.firms.profile_requests import block_firm, edit_firm
+from tests.support import get_item_values
 
 
 async def save_prefs(client, account, **prefs):

@@ -2,7 +2,9 @@ import pytest
 
 from dawakosh.feed.models import Post
 from tests.factories.accounts import create_member, get_or_create_city
-from tests.factories.feed import create_comment, fetch_feed, get_item_values, send_post
+from tests.factories.feed import create_comment
+from tests.feed.feed_requests import fetch_feed, send_post
+from tests.support import get_item_values
 
 
 async def test_published_post_appears_in_feed(client, member, author):

@@ -3,7 +3,8 @@ from collections import Counter
 
 import pytest
 
-from tests.factories.feed import create_post, fetch_feed, send_comment, send_post, send_report
+from tests.factories.feed import create_post
+from tests.feed.feed_requests import fetch_feed, send_comment, send_post, send_report
 
 
 async def count_status_codes(requests):

@@ -1,8 +1,10 @@
 from datetime import timedelta
 
 from tests.factories.accounts import create_member, create_user
-from tests.factories.feed import block_firm, create_post, fetch_feed, get_item_values
-from tests.support import START_TIME
+from tests.factories.feed import create_post
+from tests.feed.feed_requests import fetch_feed
+from tests.firms.profile_requests import block_firm
+from tests.support import START_TIME, get_item_values
 
 LATER_TIME = START_TIME + timedelta(minutes=1)
 

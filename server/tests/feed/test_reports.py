@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from tests.factories.accounts import create_member
-from tests.factories.feed import create_comment, fetch_feed, hide_post, send_report
+from tests.factories.feed import create_comment, hide_post
+from tests.feed.feed_requests import fetch_feed, send_report
 
 
 @pytest.mark.parametrize(("reporter_count", "expected_post_count"), [(2, 1), (3, 0)])

@@ -20,3 +20,8 @@ async def edit_firm(client, account, **firm_changes):
 
 async def get_own_firm(client, account):
     return (await client.get("/me", headers=account.headers)).json()["firm"]
+
+
+async def block_firm(client, account, blocked_account):
+    path = f"/me/blocked-firms/{blocked_account.firm.id}"
+    (await client.put(path, headers=account.headers)).raise_for_status()

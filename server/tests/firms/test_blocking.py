@@ -1,12 +1,13 @@
 import pytest
 
 from tests.factories.accounts import create_member
+from tests.firms.profile_requests import block_firm
 
 
 @pytest.fixture
 async def blocked_member(client, session, member):
     account = await create_member(session, name="Vetal Hill Agencies")
-    await client.put(f"/me/blocked-firms/{account.firm.id}", headers=member.headers)
+    await block_firm(client, member, account)
     return account
 
 
@@ -16,7 +17,7 @@ async def list_blocked_names(client, account):
 
 
 async def test_firm_blocked_twice_is_listed_once(client, member, blocked_member):
-    await client.put(f"/me/blocked-firms/{blocked_member.firm.id}", headers=member.headers)
+    await block_firm(client, member, blocked_member)
 
     assert await list_blocked_names(client, member) == ["Vetal Hill Agencies"]
 

@@ -103,7 +103,7 @@ def worker_app(database_url, clock, gateway, unused_tcp_port):
 def run_task(session, worker_app):
     """Run a task in another thread, where it can start an event loop of its own."""
 
-    async def run(task_name):
+    async def run_in_thread(task_name):
         await asyncio.to_thread(worker_app.tasks[task_name])
 
-    return run
+    return run_in_thread

@@ -14,12 +14,12 @@ ONE_SECOND = timedelta(seconds=1)
 
 @pytest.fixture
 def has_rows_after_cleanup(session, clock, run_task):
-    async def check(model, age):
+    async def check_rows(model, age):
         clock.now = START_TIME + age
         await run_task("clean_up_database")
         return await session.scalar(select(exists(model)))
 
-    return check
+    return check_rows
 
 
 @pytest.mark.parametrize(

@@ -1,8 +1,10 @@
 import logging
+import queue
 from datetime import timedelta
 
 import pytest
 from celery.contrib.testing.worker import start_worker
+from celery.worker.state import active_requests
 
 from dawakosh.core.services import OtpMessage
 from dawakosh.jobs.broker import DELIVER_OTP_TASK, enqueue_otp
@@ -70,6 +72,20 @@ async def test_sms_queued_while_worker_is_stopped_is_delivered(worker_app, gatew
         request = gateway.requests.get(timeout=DELIVERY_TIMEOUT_SECONDS)
 
     assert MESSAGE.code in request.text
+
+
+async def test_sms_stays_in_broker_while_worker_delivers_it(worker_app, gateway):
+    acknowledgements = queue.Queue()
+
+    def record_acknowledgement():
+        acknowledgements.put([request.acknowledged for request in active_requests])
+        return 202
+
+    gateway.get_status = record_acknowledgement
+    await enqueue_otp(worker_app, MESSAGE)
+
+    with start_worker(worker_app, perform_ping_check=False):
+        assert acknowledgements.get(timeout=DELIVERY_TIMEOUT_SECONDS) == [False]
 
 
 async def test_worker_log_holds_no_code_or_number(worker_app, gateway, caplog):

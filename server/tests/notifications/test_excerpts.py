@@ -3,16 +3,9 @@ import pytest
 from dawakosh.feed.models import Post
 from dawakosh.notifications.excerpts import build_excerpt
 from tests.factories.accounts import create_member
-from tests.factories.feed import (
-    COMMENT_TEXT,
-    POST_TEXT,
-    create_post,
-    fetch_notifications,
-    get_item_values,
-    hide_post,
-    send_comment,
-    send_post,
-)
+from tests.factories.feed import COMMENT_TEXT, POST_TEXT, create_post, hide_post
+from tests.feed.feed_requests import fetch_notifications, send_comment, send_post
+from tests.support import get_item_values
 
 
 @pytest.fixture

@@ -1,14 +1,11 @@
 import pytest
 
 from tests.factories.accounts import create_member, create_user
-from tests.factories.feed import (
-    block_firm,
-    create_post,
-    fetch_notifications,
-    get_item_values,
-    send_comment,
-    send_verification,
-)
+from tests.factories.feed import create_post
+from tests.feed.feed_requests import fetch_notifications, send_comment
+from tests.firms.profile_requests import block_firm
+from tests.support import get_item_values
+from tests.verification.verification_requests import decide_verification
 
 
 @pytest.fixture
@@ -88,7 +85,7 @@ async def test_blocking_hides_earlier_notifications_of_that_firm(client, member,
 async def test_verification_notifies_owner(client, session, operator, firm_type, expected_body):
     applicant = await create_member(session, type=firm_type, verification="pending")
 
-    await send_verification(client, operator, applicant)
+    await decide_verification(client, operator, applicant)
 
     [item] = (await fetch_notifications(client, applicant))["items"]
     assert (item["title"], item["body"]) == ("Your licence is verified", expected_body)
@@ -96,7 +93,7 @@ async def test_verification_notifies_owner(client, session, operator, firm_type,
 
 
 async def test_rejection_notifies_owner_of_reason(client, operator, member):
-    await send_verification(client, operator, member, reject_reason="It has expired.")
+    await decide_verification(client, operator, member, reject_reason="It has expired.")
 
     [item] = (await fetch_notifications(client, member))["items"]
     assert (item["title"], item["body"]) == ("Your licence was not verified", "It has expired.")
@@ -107,6 +104,6 @@ async def test_verification_notification_ignores_preferences(client, session, op
     prefs = {"comments": False, "feed": False}
     await client.put("/me/notification-prefs", json=prefs, headers=applicant.headers)
 
-    await send_verification(client, operator, applicant)
+    await decide_verification(client, operator, applicant)
 
     assert (await fetch_notifications(client, applicant))["unreadCount"] == 1

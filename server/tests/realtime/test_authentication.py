@@ -1,8 +1,9 @@
 import pytest
 
 from dawakosh.realtime import stream
+from tests.auth.token_requests import sign_out
 from tests.factories.accounts import sign_in_user
-from tests.factories.feed import send_post
+from tests.feed.feed_requests import send_post
 
 UNAUTHORIZED = 4401
 
@@ -10,10 +11,6 @@ UNAUTHORIZED = 4401
 @pytest.fixture
 def short_authentication_timeout(monkeypatch):
     monkeypatch.setattr(stream, "AUTHENTICATION_TIMEOUT_SECONDS", 0.05)
-
-
-async def sign_out(client, account):
-    await client.post("/auth/sign-out", json={"refreshToken": account.tokens.refresh_token})
 
 
 async def test_socket_gets_no_event_before_authentication(live_server, member):

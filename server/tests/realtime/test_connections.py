@@ -1,14 +1,13 @@
 import asyncio
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack
 
-import psycopg
-from psycopg import sql
-from sqlalchemy import func, make_url, select, text
+from sqlalchemy import func, select, text
 
 from dawakosh.app import create_app
 from dawakosh.realtime import hub, listener
+from tests.database_outage import refuse_database_connections
 from tests.factories.catalogue import create_medicine
-from tests.factories.feed import send_post
+from tests.feed.feed_requests import send_post
 from tests.live_server import run_live_server
 
 TRY_AGAIN_LATER = 1013
@@ -21,20 +20,6 @@ SELECT_LISTENER_PIDS = text(
 async def terminate_listener(session):
     for process_id in await session.scalars(SELECT_LISTENER_PIDS):
         await session.execute(select(func.pg_terminate_backend(process_id)))
-
-
-@asynccontextmanager
-async def refuse_new_connections(database_url):
-    statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
-    database_name = sql.Identifier(make_url(database_url).database)
-    async with await psycopg.AsyncConnection.connect(
-        database_url, dbname="postgres", autocommit=True
-    ) as connection:
-        await connection.execute(statement.format(database_name, False))
-        try:
-            yield
-        finally:
-            await connection.execute(statement.format(database_name, True))
 
 
 async def open_sockets(server, account, socket_count):
@@ -86,20 +71,17 @@ async def test_events_resume_after_listener_reconnects(live_server, session, mem
 
 async def test_socket_is_refused_while_database_is_down(settings, services, member, monkeypatch):
     monkeypatch.setattr(hub, "LISTENER_TIMEOUT_SECONDS", 0.05)
-    async with (
-        refuse_new_connections(settings.database_url),
-        run_live_server(create_app(settings, services)) as server,
-    ):
-        event_socket = await server.open_socket()
+    with refuse_database_connections(settings.database_url):
+        async with run_live_server(create_app(settings, services)) as server:
+            event_socket = await server.open_socket()
+            await event_socket.send_token(member.tokens.access_token)
 
-        await event_socket.send_token(member.tokens.access_token)
-
-        assert await event_socket.receive_close_code() == TRY_AGAIN_LATER
+            assert await event_socket.receive_close_code() == TRY_AGAIN_LATER
 
 
 async def test_server_started_without_database_recovers(settings, services, member):
     async with AsyncExitStack() as exit_stack:
-        async with refuse_new_connections(settings.database_url):
+        with refuse_database_connections(settings.database_url):
             app = create_app(settings, services)
             server = await exit_stack.enter_async_context(run_live_server(app))
             assert (await server.client.get("/health")).status_code == 503

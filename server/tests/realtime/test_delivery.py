@@ -9,9 +9,11 @@ from dawakosh.app import create_app
 from dawakosh.core.events import EventType, publish_event
 from dawakosh.notifications.models import Notification
 from tests.factories.accounts import create_member, create_user
-from tests.factories.feed import create_post, send_comment, send_post, send_verification
+from tests.factories.feed import create_post
+from tests.feed.feed_requests import send_comment, send_post
 from tests.firms.profile_requests import build_profile, edit_firm
 from tests.live_server import run_live_server
+from tests.verification.verification_requests import decide_verification
 
 # SQLSTATE 40001 is a serialization failure, and a deferred trigger raises it during COMMIT.
 FAIL_COMMITS = """
@@ -100,7 +102,7 @@ async def test_verification_events_reach_their_user(live_server, second_server, 
     applicant = await create_member(session, verification="pending")
     event_socket = await live_server.open_authenticated_socket(applicant)
 
-    await send_verification(second_server.client, operator, applicant)
+    await decide_verification(second_server.client, operator, applicant)
 
     assert await drain_events(session, event_socket, applicant) == [
         {"type": "verification.changed", "firmId": str(applicant.firm.id)},
@@ -113,7 +115,9 @@ async def test_verification_events_do_not_reach_another_user(
 ):
     event_socket = await live_server.open_authenticated_socket(member)
 
-    await send_verification(client, operator, await create_member(session, verification="pending"))
+    await decide_verification(
+        client, operator, await create_member(session, verification="pending")
+    )
 
     assert await drain_events(session, event_socket, member) == []
 

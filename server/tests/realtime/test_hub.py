@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from dawakosh.core.errors import ServiceUnavailableError
 from dawakosh.core.events import EVENT_CHANNEL, Event, EventType
 from dawakosh.realtime.hub import MAX_QUEUED_MESSAGES, EventHub
-from tests.factories.feed import send_post
+from tests.feed.feed_requests import send_post
 
 PUNE_ID = uuid4()
 NASHIK_ID = uuid4()

@@ -1,7 +1,10 @@
+from functools import partial
+
 import pytest
 
 from tests.factories.accounts import create_member
 from tests.firms.profile_requests import edit_firm, get_own_firm
+from tests.verification.verification_requests import send_verification
 
 
 @pytest.fixture
@@ -11,39 +14,30 @@ async def applicant(session):
 
 @pytest.fixture
 def submit_decision(client, operator):
-    async def submit(account, verification, reject_reason=None):
-        body = {
-            "verification": verification,
-            "rejectReason": reject_reason,
-            "updatedAt": account.firm.updated_at.isoformat(),
-        }
-        url = f"/operator/firms/{account.firm.id}/verification"
-        return await client.put(url, json=body, headers=operator.headers)
-
-    return submit
+    return partial(send_verification, client, operator)
 
 
 async def test_operator_verifies_pending_firm(client, applicant, submit_decision):
-    await submit_decision(applicant, "verified")
+    await submit_decision(applicant)
 
     assert (await get_own_firm(client, applicant))["verification"] == "verified"
 
 
 async def test_member_sees_reject_reason(client, applicant, submit_decision):
-    await submit_decision(applicant, "rejected", "The licence has expired.")
+    await submit_decision(applicant, reject_reason="The licence has expired.")
 
     firm = await get_own_firm(client, applicant)
     assert (firm["verification"], firm["rejectReason"]) == ("rejected", "The licence has expired.")
 
 
 async def test_rejection_needs_reason(applicant, submit_decision):
-    response = await submit_decision(applicant, "rejected", " ")
+    response = await submit_decision(applicant, reject_reason=" ")
 
     assert list(response.json()["fields"]) == ["rejectReason"]
 
 
 async def test_operator_revokes_verified_firm(client, member, submit_decision):
-    await submit_decision(member, "rejected", "The licence was cancelled.")
+    await submit_decision(member, reject_reason="The licence was cancelled.")
 
     assert (await get_own_firm(client, member))["verification"] == "rejected"
 
@@ -51,18 +45,18 @@ async def test_operator_revokes_verified_firm(client, member, submit_decision):
 async def test_rejected_firm_must_resubmit_before_verification(session, submit_decision):
     rejected_member = await create_member(session, verification="rejected")
 
-    assert (await submit_decision(rejected_member, "verified")).status_code == 409
+    assert (await submit_decision(rejected_member)).status_code == 409
 
 
 async def test_decision_on_changed_firm_is_conflict(client, clock, applicant, submit_decision):
     clock.advance(minutes=1)
     await edit_firm(client, applicant, licenceNumbers=["20B-999999"])
 
-    assert (await submit_decision(applicant, "verified")).status_code == 409
+    assert (await submit_decision(applicant)).status_code == 409
 
 
 async def test_decision_is_audited(client, operator, applicant, submit_decision):
-    await submit_decision(applicant, "verified")
+    await submit_decision(applicant)
 
     [entry] = (await client.get("/operator/audit-log", headers=operator.headers)).json()["items"]
     assert (entry["action"], entry["operatorId"], entry["firmId"]) == (
