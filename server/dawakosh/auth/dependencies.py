@@ -1,18 +1,15 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import HTTPAuthorizationCredentials
 
 from dawakosh.auth import service
-from dawakosh.auth.models import Role, User
+from dawakosh.auth.models import User
+from dawakosh.auth.routes import MemberRoute, OperatorRoute, bearer_scheme
 from dawakosh.auth.tokens import TokenClaims, TokenType, decode_token
 from dawakosh.core.dependencies import Context, Now, Transaction
 from dawakosh.core.error_responses import declare_errors
-from dawakosh.core.errors import ForbiddenError, UnauthorizedError
-
-bearer_scheme = HTTPBearer(
-    auto_error=False, description="The `accessToken` of POST /auth/otp/verify. It lasts 15 minutes."
-)
+from dawakosh.core.errors import UnauthorizedError
 
 
 async def get_access_claims(
@@ -39,8 +36,7 @@ CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
 async def get_current_operator(user: CurrentUser) -> User:
-    if user.role is not Role.OPERATOR:
-        raise ForbiddenError("Only an operator can do this.")
+    service.check_operator_role(user)
     return user
 
 
@@ -58,7 +54,10 @@ ClientAddress = Annotated[str, Depends(get_client_address)]
 def create_member_router(tag: str) -> APIRouter:
     """Create a router whose every route requires a signed-in user."""
     return APIRouter(
-        tags=[tag], dependencies=[Depends(get_current_user)], responses=declare_errors(401)
+        tags=[tag],
+        dependencies=[Depends(get_current_user)],
+        responses=declare_errors(401),
+        route_class=MemberRoute,
     )
 
 
@@ -69,4 +68,5 @@ def create_operator_router(tag: str) -> APIRouter:
         tags=[f"Operator: {tag}"],
         dependencies=[Depends(get_current_operator)],
         responses=declare_errors(401, 403),
+        route_class=OperatorRoute,
     )

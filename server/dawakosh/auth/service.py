@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dawakosh.auth.models import LoginSession, Role, User
 from dawakosh.auth.tokens import REFRESH_TOKEN_LIFETIME, TokenClaims
-from dawakosh.core.errors import UnauthorizedError
+from dawakosh.core.errors import ForbiddenError, UnauthorizedError
 from dawakosh.core.events import EventType, publish_event
 
 
@@ -30,6 +30,11 @@ async def get_signed_in_user(session: AsyncSession, claims: TokenClaims) -> User
     if user is None:
         raise UnauthorizedError
     return user
+
+
+def check_operator_role(user: User) -> None:
+    if user.role is not Role.OPERATOR:
+        raise ForbiddenError("Only an operator can do this.")
 
 
 async def start_login_session(session: AsyncSession, user: User, now: datetime) -> LoginSession:
