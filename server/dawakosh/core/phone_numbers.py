@@ -17,7 +17,7 @@ SERVICE_NUMBER_PREFIXES = ("1800", "1860")
 def parse_mobile_number(text: str) -> str:
     """Return the E.164 form of a mobile number, or raise ValueError."""
     number = _parse_indian_number(text)
-    if number is None or not MOBILE_NUMBER_PATTERN.fullmatch(str(number.national_number)):
+    if number is None or not _is_mobile(number):
         raise ValueError("Enter a 10-digit mobile number starting with 6, 7, 8 or 9")
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
@@ -27,16 +27,21 @@ def parse_business_number(text: str) -> str:
     number = _parse_indian_number(text)
     if number is None or not _is_assignable(number):
         raise ValueError("Enter a mobile number, or a landline number with its STD code")
-    digits = str(number.national_number)
+    digits = phonenumbers.national_significant_number(number)
     if digits.startswith(SERVICE_NUMBER_PREFIXES):
         return digits
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
+def _is_mobile(number: phonenumbers.PhoneNumber) -> bool:
+    # Unlike `national_number`, this keeps surplus leading zeros, as the E.164 form does.
+    digits = phonenumbers.national_significant_number(number)
+    return MOBILE_NUMBER_PATTERN.fullmatch(digits) is not None
+
+
 def _is_assignable(number: phonenumbers.PhoneNumber) -> bool:
     # New mobile series open before the library's metadata lists them.
-    is_mobile = MOBILE_NUMBER_PATTERN.fullmatch(str(number.national_number)) is not None
-    return is_mobile or phonenumbers.is_valid_number(number)
+    return _is_mobile(number) or phonenumbers.is_valid_number(number)
 
 
 def _parse_indian_number(text: str) -> phonenumbers.PhoneNumber | None:

@@ -1,4 +1,5 @@
 import asyncio
+import itertools
 import logging
 
 import pytest
@@ -46,7 +47,16 @@ async def test_phone_is_normalised(client, otp_outbox, text, expected_phone):
 
 
 @pytest.mark.parametrize(
-    "text", ["90000000011", "900000001", "5000000001", "+1 900 000 0001", "90000ABCDE", ""]
+    "text",
+    [
+        "90000000011",
+        "900000001",
+        "5000000001",
+        "+1 900 000 0001",
+        "90000ABCDE",
+        "",
+        "+91 009000000001",
+    ],
 )
 async def test_invalid_phone_is_field_error(client, text):
     response = await request_code(client, text)
@@ -149,14 +159,15 @@ async def test_logs_hold_no_code_or_token(client, otp_outbox, caplog):
     assert [secret for secret in secrets if secret in caplog.text] == []
 
 
-async def test_each_code_gets_new_salt(client, session, clock):
+async def test_equal_codes_get_different_hashes(client, session, clock, otp_outbox):
+    otp_outbox.codes = itertools.repeat("482719")
     await request_code(client)
-    first_salt = await session.scalar(select(OtpChallenge.code_salt))
+    first_hash = await session.scalar(select(OtpChallenge.code_hash))
     clock.advance(seconds=30)
 
-    await request_code(client)
+    (await request_code(client)).raise_for_status()
 
-    assert await session.scalar(select(OtpChallenge.code_salt)) != first_salt
+    assert await session.scalar(select(OtpChallenge.code_hash)) != first_hash
 
 
 async def test_code_hash_depends_on_secret(client, settings, otp_outbox):

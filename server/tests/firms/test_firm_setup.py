@@ -13,11 +13,11 @@ async def new_user(session):
 
 @pytest.fixture
 def submit_setup(client, member, new_user):
-    async def submit(profile_changes=None, **firm_changes):
+    async def submit_profile(profile_changes=None, **firm_changes):
         body = build_profile(member, **firm_changes) | (profile_changes or {})
         return await client.put("/me", json=body, headers=new_user.headers)
 
-    return submit
+    return submit_profile
 
 
 async def test_new_firm_is_pending(submit_setup):
