@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 
+from dawakosh.core.cache_control import NoStoreMiddleware
 from dawakosh.core.database import create_database_engine, create_session_factory
 from dawakosh.core.dependencies import AppContext
 from dawakosh.core.error_handlers import register_error_handlers
@@ -54,6 +55,7 @@ def create_app(settings: ApiSettings, services: Services) -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(NulQueryMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     for router in ROUTERS:
         app.include_router(router, max_body_size=DEFAULT_MAX_BODY_BYTES)
