@@ -14,6 +14,8 @@ from dawakosh.stock.service import UNKNOWN_MEDICINE_MESSAGE
 from dawakosh.stock_import.models import ImportMapping
 from dawakosh.stock_import.schemas import ImportMappingInput
 
+MAX_MAPPING_COUNT_PER_FIRM = 100_000
+
 
 async def save_mappings(
     session: AsyncSession, firm_id: UUID, mappings: Sequence[ImportMappingInput]
@@ -34,3 +36,8 @@ async def save_mappings(
         )
     except IntegrityError as error:
         raise InvalidInputError(UNKNOWN_MEDICINE_MESSAGE, field="mappings") from error
+    mapping_count = await session.scalars(
+        select(func.count()).where(ImportMapping.firm_id == firm_id)
+    )
+    if mapping_count.one() > MAX_MAPPING_COUNT_PER_FIRM:
+        raise InvalidInputError("We cannot remember more choices for your firm.", field="mappings")

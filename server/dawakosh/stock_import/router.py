@@ -1,3 +1,5 @@
+import asyncio
+
 from fastapi import UploadFile
 
 from dawakosh.auth.dependencies import create_member_router
@@ -9,7 +11,11 @@ from dawakosh.stock_import import mappings, service
 from dawakosh.stock_import.report import FILE_LIMITS
 from dawakosh.stock_import.schemas import ImportMappingsInput, ImportPreviewOutput
 
+# A running preview holds a pooled connection, a thread and the parsed file.
+MAX_CONCURRENT_PREVIEW_COUNT = 2
+
 router = create_member_router("Stock")
+preview_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PREVIEW_COUNT)
 
 
 @router.post(
@@ -22,7 +28,10 @@ async def preview_stock_import(
     file: UploadFile, firm: CurrentFirm, session: Transaction
 ) -> ImportPreviewOutput:
     """Takes XLSX, XLS or CSV, up to 10 MB and 50,000 rows. Changes and stores nothing."""
-    return await service.preview_import(session, firm.id, await file.read())
+    # Ending the transaction returns its connection to the pool while this request waits.
+    await session.commit()
+    async with preview_semaphore:
+        return await service.preview_import(session, firm.id, await file.read())
 
 
 @router.post(

@@ -1,3 +1,4 @@
+import asyncio
 import logging
 import zipfile
 from io import BytesIO
@@ -5,8 +6,9 @@ from uuid import uuid4
 
 import pytest
 
-from dawakosh.core.database import Base
+from dawakosh.stock_import import mappings, service
 from dawakosh.stock_import.report import FILE_LIMITS
+from tests.database_dump import dump_database
 from tests.factories.accounts import create_member
 from tests.factories.catalogue import create_medicine
 from tests.factories.spreadsheets import build_csv, build_xls, build_xlsx
@@ -41,10 +43,6 @@ async def preview_text(client, account, text):
 async def save_mapping(client, account, text, medicine_id):
     body = {"mappings": [{"text": text, "medicineId": str(medicine_id)}]}
     return await client.post("/me/stock/import-mappings", json=body, headers=account.headers)
-
-
-async def dump_database(session):
-    return [(await session.execute(table.select())).all() for table in Base.metadata.sorted_tables]
 
 
 def get_candidate_names(row):
@@ -143,6 +141,30 @@ async def test_choice_of_unknown_medicine_is_refused(client, member):
     response = await save_mapping(client, member, "PNTVL", uuid4())
 
     assert response.status_code == 422
+
+
+async def test_choices_are_limited_per_firm(client, member, medicines, monkeypatch):
+    monkeypatch.setattr(mappings, "MAX_MAPPING_COUNT_PER_FIRM", 1)
+
+    responses = [await save_mapping(client, member, text, medicines[0].id) for text in ("PN", "PV")]
+
+    assert [response.status_code for response in responses] == [204, 422]
+
+
+async def test_many_previews_leave_connections_for_other_requests(client, member, monkeypatch):
+    preview_import = service.preview_import
+
+    async def preview_and_request_profile(*arguments):
+        preview = await preview_import(*arguments)
+        (await client.get("/me", headers=member.headers)).raise_for_status()
+        return preview
+
+    monkeypatch.setattr(service, "preview_import", preview_and_request_profile)
+    content = build_csv(REPORT_ROWS)
+
+    responses = await asyncio.gather(*(upload_file(client, member, content) for _ in range(12)))
+
+    assert {response.status_code for response in responses} == {200}
 
 
 async def test_pdf_is_refused_with_advice(client, member):
