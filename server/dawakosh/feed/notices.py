@@ -14,6 +14,7 @@ from dawakosh.feed.models import Comment, Post, PostTag
 from dawakosh.firms.models import Firm
 from dawakosh.firms.service import build_block_condition
 from dawakosh.notifications.models import FeedSubscriber, Notification, NotificationType
+from dawakosh.notifications.titles import build_comment_title, build_feed_title
 
 SUBJECT_BY_TAG = {
     PostTag.STOCK: "New stock",
@@ -28,7 +29,7 @@ async def notify_post_author(session: AsyncSession, post: Post, comment: Comment
         session,
         (Firm.id == post.author_firm_id) & User.notify_comments,
         notification_type=NotificationType.COMMENT,
-        title=f"{comment.author_firm.name} commented",
+        title=build_comment_title(comment.author_firm.name),
         post_id=post.id,
         comment_id=comment.id,
         actor_firm_id=comment.author_firm_id,
@@ -60,7 +61,7 @@ async def notify_city(session: AsyncSession, post_id: UUID) -> None:
         session,
         User.id.in_(subscriber_ids) & User.notify_feed,
         notification_type=NotificationType.FEED,
-        title=f"{SUBJECT_BY_TAG[post.tag]} in {city_name}",
+        title=build_feed_title(SUBJECT_BY_TAG[post.tag], city_name),
         post_id=post.id,
         actor_firm_id=post.author_firm_id,
         created_at=post.created_at,

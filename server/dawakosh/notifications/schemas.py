@@ -22,6 +22,8 @@ class NotificationOutput(OutputModel):
     type: NotificationType
     target_id: UUID = Field(description="The firm for `verification`, otherwise the post")
     title: str
+    subject: str = Field(description="The leading part of `title` that names who or what")
+    is_rejection: bool = Field(description="True only for a rejected verification")
     body: str | None = Field(description="Null once the post or comment is deleted or hidden")
     read: bool
     created_at: datetime

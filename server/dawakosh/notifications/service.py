@@ -21,6 +21,7 @@ from dawakosh.notifications.schemas import (
     NotificationPageOutput,
     NotificationPrefsInput,
 )
+from dawakosh.notifications.titles import REJECTED_TITLE, VERIFIED_TITLE, extract_subject
 
 
 async def list_notifications(
@@ -75,7 +76,7 @@ async def notify_verification_result(
             user_id=user_id,
             type=NotificationType.VERIFICATION,
             target_id=firm_id,
-            title="Your licence is verified" if is_verified else "Your licence was not verified",
+            title=VERIFIED_TITLE if is_verified else REJECTED_TITLE,
             body=_describe_verified_rights(firm.type) if is_verified else reject_reason,
             created_at=now,
         )
@@ -105,10 +106,17 @@ async def save_device_token(
 
 
 def _build_output(notification: Notification, source_text: str | None) -> NotificationOutput:
-    output = NotificationOutput.model_validate(notification)
-    if source_text:
-        output.body = build_excerpt(source_text)
-    return output
+    return NotificationOutput(
+        id=notification.id,
+        type=notification.type,
+        target_id=notification.target_id,
+        title=notification.title,
+        subject=extract_subject(notification.type, notification.title),
+        is_rejection=notification.title == REJECTED_TITLE,
+        body=build_excerpt(source_text) if source_text else notification.body,
+        read=notification.read,
+        created_at=notification.created_at,
+    )
 
 
 def _describe_verified_rights(firm_type: FirmType) -> str:
