@@ -15,6 +15,7 @@ export default function DetailRow({ label, value, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg },
-  value: { flex: 1 },
+  // A value too wide for the rest of the row moves below its label.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

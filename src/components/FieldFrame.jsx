@@ -8,12 +8,14 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { createThemedStyles } from '../styles/theme';
 import {
   durations,
+  maxFontScales,
   radius,
   sizes,
   spacing,
   textVariants,
 } from '../styles/tokens';
 import FieldError from './FieldError';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import Typography from './Typography';
 
 const RAISED_LABEL_SCALE =
@@ -53,30 +55,32 @@ export default function FieldFrame({
 
   return (
     <View style={style}>
-      <View>
-        {children}
-        <View
-          style={[
-            styles.outline,
-            isFocused && styles.focusedOutline,
-            Boolean(error) && styles.errorOutline,
-          ]}
-        />
-        <Animated.View
-          aria-hidden
-          style={[styles.labelContainer, { transform }]}
-        >
-          <Typography
-            variant="label"
-            weight={isLabelRaised ? 'bold' : 'regular'}
-            color={getLabelColor({ error, isFocused, isLabelRaised })}
-            numberOfLines={1}
-            style={[styles.label, isLabelRaised && styles.raisedLabel]}
+      <MaxFontScaleContext value={maxFontScales.field}>
+        <View>
+          {children}
+          <View
+            style={[
+              styles.outline,
+              isFocused && styles.focusedOutline,
+              Boolean(error) && styles.errorOutline,
+            ]}
+          />
+          <Animated.View
+            aria-hidden
+            style={[styles.labelContainer, { transform }]}
           >
-            {label}
-          </Typography>
-        </Animated.View>
-      </View>
+            <Typography
+              variant="label"
+              weight={isLabelRaised ? 'bold' : 'regular'}
+              color={getLabelColor({ error, isFocused, isLabelRaised })}
+              numberOfLines={1}
+              style={[styles.label, isLabelRaised && styles.raisedLabel]}
+            >
+              {label}
+            </Typography>
+          </Animated.View>
+        </View>
+      </MaxFontScaleContext>
       <FieldError message={error} style={styles.message} />
       {!error && Boolean(hint) && (
         <Typography

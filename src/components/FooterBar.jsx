@@ -1,11 +1,9 @@
 import { Children } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../styles/theme';
-import { shadows, spacing } from '../styles/tokens';
-
-// Above this scale, a button label no longer fits half of a small screen.
-const MAX_ROW_FONT_SCALE = 1.5;
+import { maxFontScales, shadows, spacing } from '../styles/tokens';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 
 /**
  * Pinned actions for the `footer` of a Screen. `isRow` gives its children equal
@@ -19,22 +17,23 @@ export default function FooterBar({
   children,
 }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
 
   return (
-    <View style={[styles.bar, !isFlat && styles.raised, style]}>
-      {notice && <View style={styles.notice}>{notice}</View>}
-      {isRow && fontScale <= MAX_ROW_FONT_SCALE ? (
-        <View style={styles.row}>
-          {Children.map(
-            children,
-            child => child && <View style={styles.cell}>{child}</View>,
-          )}
-        </View>
-      ) : (
-        children
-      )}
-    </View>
+    <MaxFontScaleContext value={maxFontScales.bar}>
+      <View style={[styles.bar, !isFlat && styles.raised, style]}>
+        {notice && <View style={styles.notice}>{notice}</View>}
+        {isRow ? (
+          <View style={styles.row}>
+            {Children.map(
+              children,
+              child => child && <View style={styles.cell}>{child}</View>,
+            )}
+          </View>
+        ) : (
+          children
+        )}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

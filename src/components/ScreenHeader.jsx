@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../styles/theme';
-import { sizes, spacing } from '../styles/tokens';
+import { maxFontScales, sizes, spacing } from '../styles/tokens';
 import IconButton from './IconButton';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import Typography from './Typography';
 
 const BACK_ICONS = { back: 'chevron-back', close: 'close' };
@@ -28,34 +29,36 @@ export default function ScreenHeader({
   const color = isInverse ? 'onInverse' : 'text';
 
   return (
-    <View style={[!isInverse && styles.surface, { paddingTop: insets.top }]}>
-      <View style={styles.titleRow}>
-        {onBack && (
-          <IconButton
-            icon={BACK_ICONS[backIcon]}
-            label={t(backIcon)}
-            color={color}
-            onPress={() => onBack()}
-            style={styles.backButton}
-          />
-        )}
-        {leading}
-        <View style={styles.title}>
-          {Boolean(title) && (
-            <Typography
-              role="heading"
-              variant="title"
+    <MaxFontScaleContext value={maxFontScales.bar}>
+      <View style={[!isInverse && styles.surface, { paddingTop: insets.top }]}>
+        <View style={styles.titleRow}>
+          {onBack && (
+            <IconButton
+              icon={BACK_ICONS[backIcon]}
+              label={t(backIcon)}
               color={color}
-              numberOfLines={1}
-            >
-              {title}
-            </Typography>
+              onPress={() => onBack()}
+              style={styles.backButton}
+            />
           )}
+          {leading}
+          <View style={styles.title}>
+            {Boolean(title) && (
+              <Typography
+                role="heading"
+                variant="title"
+                color={color}
+                numberOfLines={1}
+              >
+                {title}
+              </Typography>
+            )}
+          </View>
+          {trailing}
         </View>
-        {trailing}
+        {children}
       </View>
-      {children}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

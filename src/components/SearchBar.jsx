@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { createThemedStyles, useThemeColors } from '../styles/theme';
-import { baseInputStyle, radius, sizes, spacing } from '../styles/tokens';
+import {
+  baseInputStyle,
+  maxFontScales,
+  radius,
+  sizes,
+  spacing,
+} from '../styles/tokens';
 import { MAX_SEARCH_LENGTH } from '../utils/searchText';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -37,6 +43,7 @@ export default function SearchBar({
         placeholderTextColor={colors.textHint}
         cursorColor={colors.brandStroke}
         selectionColor={colors.brand}
+        maxFontSizeMultiplier={maxFontScales.bar}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoComplete="off"

@@ -7,11 +7,15 @@ export default function SectionHeader({ title, caption, trailing, style }) {
   return (
     <View style={[styles.header, style]}>
       <View style={styles.text}>
-        <Typography role="heading" variant="label" style={styles.title}>
+        <Typography role="heading" variant="label" style={styles.shrinkable}>
           {title}
         </Typography>
         {Boolean(caption) && (
-          <Typography variant="caption" color="textSupporting">
+          <Typography
+            variant="caption"
+            color="textSupporting"
+            style={styles.shrinkable}
+          >
             {caption}
           </Typography>
         )}
@@ -37,5 +41,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  title: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
 });

@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSheetMotion } from '../hooks/useSheetMotion';
 import { createThemedStyles } from '../styles/theme';
-import { radius, sizes, spacing } from '../styles/tokens';
+import { maxFontScales, radius, sizes, spacing } from '../styles/tokens';
 import IconButton from './IconButton';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import ToastHost from './ToastHost';
 import Typography from './Typography';
 
@@ -28,9 +29,11 @@ export default function SheetPanel({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { translateY, dragHandlers } = useSheetMotion(onClose);
+  // Not inherited, because a button in a pinned bar can render a sheet.
+  const maxFontScale = isTall ? maxFontScales.field : maxFontScales.content;
 
   return (
-    <>
+    <MaxFontScaleContext value={maxFontScale}>
       {!isTall && (
         <View style={styles.toastArea}>
           <ToastHost />
@@ -76,7 +79,7 @@ export default function SheetPanel({
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
-    </>
+    </MaxFontScaleContext>
   );
 }
 

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createThemedStyles, useThemeColors } from '../styles/theme';
-import { baseInputStyle, sizes, spacing, textVariants } from '../styles/tokens';
+import {
+  baseInputStyle,
+  maxFontScales,
+  sizes,
+  spacing,
+  textVariants,
+} from '../styles/tokens';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import Typography from './Typography';
@@ -65,6 +71,7 @@ export default function TextField({
           placeholderTextColor={colors.textHint}
           cursorColor={colors.brandStroke}
           selectionColor={colors.brand}
+          maxFontSizeMultiplier={maxFontScales.field}
           multiline={multiline}
           onFocus={handleFocus}
           onBlur={handleBlur}

@@ -1,10 +1,12 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
 
 import { useThemeColors } from '../styles/theme';
 import { fonts, textVariants } from '../styles/tokens';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 
-// WCAG asks for 200%. iOS offers more than 300%, at which one word fills a row.
-const MAX_FONT_SCALE = 2;
+// As in the system's own styles, a heading grows less than body text.
+const MAX_FONT_SIZE = 36;
 
 /** All text in the app. `color` is a palette key. */
 export default function Typography({
@@ -16,10 +18,14 @@ export default function Typography({
   ...textProps
 }) {
   const colors = useThemeColors();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_FONT_SIZE / textVariants[variant].fontSize,
+  );
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         textVariants[variant],
         { color: colors[color], textAlign: align },

@@ -4,12 +4,10 @@ import { Pressable, View } from 'react-native';
 import Icon from '../components/Icon';
 import Typography from '../components/Typography';
 import { createThemedStyles } from '../styles/theme';
-import { radius, sizes, spacing } from '../styles/tokens';
+import { maxFontScales, radius, sizes, spacing } from '../styles/tokens';
 
 const MAX_BADGE_COUNT = 99;
 const BADGE_SIZE = 20;
-// Five labels fit a 360 dp screen up to this scale.
-const MAX_FONT_SCALE = 1.3;
 
 export default function TabButton({
   label,
@@ -58,7 +56,7 @@ export default function TabButton({
         variant="caption"
         weight={isSelected ? 'bold' : 'regular'}
         color={isSelected ? 'text' : 'textSupporting'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.bar}
         numberOfLines={1}
       >
         {label}

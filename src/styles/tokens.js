@@ -38,6 +38,13 @@ export const shadows = {
 /** In milliseconds. */
 export const durations = { fade: 200, slide: 250, pulse: 1000 };
 
+/**
+ * The most that the system font scale enlarges text. WCAG asks for 200%; iOS offers
+ * more than 300%, at which one word fills a row. A field must fit a phone number, and
+ * pinned bars must leave room for the content of a 360 by 640 dp screen.
+ */
+export const maxFontScales = { content: 2, field: 1.5, bar: 1.3 };
+
 export const PRESSED_SCALE = 0.98;
 
 /** The pressed state of a control that has no fill of its own. */

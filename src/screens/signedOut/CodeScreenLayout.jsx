@@ -53,7 +53,9 @@ export default function CodeScreenLayout({
         {subtitle}
       </Typography>
       <View style={styles.phoneRow}>
-        <Typography variant="label">{formatPhone(phone)}</Typography>
+        <Typography variant="label" style={styles.phone}>
+          {formatPhone(phone)}
+        </Typography>
         {phoneAction}
       </View>
       {children}
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: spacing.xxl },
   logo: { alignItems: 'center', marginBottom: spacing.lg },
   subtitle: { marginTop: spacing.sm },
+  phone: { paddingVertical: spacing.md },
   phoneRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

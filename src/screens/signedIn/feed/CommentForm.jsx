@@ -10,7 +10,13 @@ import Typography from '../../../components/Typography';
 import { useAddComment } from '../../../hooks/useComments';
 import { getCommentDraftId } from '../../../store/draftsSlice';
 import { createThemedStyles, useThemeColors } from '../../../styles/theme';
-import { baseInputStyle, radius, sizes, spacing } from '../../../styles/tokens';
+import {
+  baseInputStyle,
+  maxFontScales,
+  radius,
+  sizes,
+  spacing,
+} from '../../../styles/tokens';
 import { useDraftForm } from './useDraftForm';
 
 const MAX_INPUT_HEIGHT = 120;
@@ -52,6 +58,7 @@ export default function CommentForm({ postId, isOnline, inputRef, onSent }) {
             placeholderTextColor={colors.textHint}
             cursorColor={colors.brandStroke}
             selectionColor={colors.brand}
+            maxFontSizeMultiplier={maxFontScales.field}
             value={form.text}
             onChangeText={form.setText}
             onFocus={() => setIsFocused(true)}

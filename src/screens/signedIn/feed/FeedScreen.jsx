@@ -4,13 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import ActionButton from '../../../components/ActionButton';
 import CityLabel from '../../../components/CityLabel';
+import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import Notice from '../../../components/Notice';
 import OfflineBar from '../../../components/OfflineBar';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { radius, shadows, spacing } from '../../../styles/tokens';
+import {
+  maxFontScales,
+  radius,
+  shadows,
+  spacing,
+} from '../../../styles/tokens';
 import FeedList from './FeedList';
 import MenuSheet from './menu/MenuSheet';
 import TagFilter from './TagFilter';
@@ -57,7 +63,9 @@ export default function FeedScreen({ navigation, route }) {
           />
         )}
       </View>
-      <Notice text={t('tradeNotice')} isCentered style={styles.notice} />
+      <MaxFontScaleContext value={maxFontScales.bar}>
+        <Notice text={t('tradeNotice')} isCentered style={styles.notice} />
+      </MaxFontScaleContext>
       {menuPost && (
         <MenuSheet
           itemType="post"

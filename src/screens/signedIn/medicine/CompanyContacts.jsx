@@ -20,7 +20,11 @@ export default function CompanyContacts({
   return (
     <>
       <Card style={styles.summary}>
-        <IconTile icon="business-outline" size={sizes.tileLarge} />
+        <IconTile
+          icon="business-outline"
+          size={sizes.tileLarge}
+          style={styles.tile}
+        />
         <View style={styles.fill}>
           <Typography role="heading" variant="title">
             {name}
@@ -59,6 +63,7 @@ export default function CompanyContacts({
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tile: { alignSelf: 'flex-start' },
   fill: { flex: 1 },
   contact: { paddingVertical: spacing.lg },
   notice: { marginTop: spacing.md, marginBottom: spacing.xs },

@@ -15,6 +15,11 @@ import PricePanel from './PricePanel';
 // A longer name would wrap at headline size.
 const MAX_HEADLINE_LENGTH = 18;
 
+/** Gives each salt a line, and keeps each number with its unit. */
+function formatComposition(composition) {
+  return composition.replaceAll(' + ', '\n+ ').replace(/(\d) /g, '$1\u00A0');
+}
+
 export default function MedicineSummary({ medicine }) {
   const { t } = useTranslation('medicine');
   const { name, schedule } = medicine;
@@ -50,19 +55,19 @@ export default function MedicineSummary({ medicine }) {
       <PricePanel medicine={medicine} />
       <DetailRow
         label={t('composition')}
-        value={medicine.composition.replaceAll(' + ', '\n+ ')}
+        value={formatComposition(medicine.composition)}
       />
       <Divider />
       <DetailRow label={t('pack')} value={capitalizeText(medicine.pack)} />
       {schedule && (
         <>
           <Divider />
-          <View style={styles.row}>
+          <View style={[styles.row, styles.schedule]}>
             <Badge label={t('schedule', { schedule })} tone="danger" />
             <Typography
               variant="caption"
               color="textSupporting"
-              style={styles.fill}
+              style={styles.scheduleNotice}
             >
               {t('prescriptionNotice')}
             </Typography>
@@ -78,4 +83,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tile: { alignSelf: 'flex-start' },
   fill: { flex: 1 },
+  schedule: { flexWrap: 'wrap' },
+  scheduleNotice: { flexGrow: 1, flexBasis: '60%' },
 });

@@ -14,7 +14,7 @@ export default function PricePanel({ medicine }) {
 
   return (
     <View style={styles.panel}>
-      <View accessible>
+      <View accessible style={styles.mrp}>
         <Typography variant="caption" color="textSupporting">
           {t('mrpUpdated', { date: formatDate(mrpUpdatedAt) })}
         </Typography>
@@ -46,5 +46,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.brandTint,
   },
+  mrp: { flexShrink: 1 },
   unitPrice: { alignItems: 'flex-end', gap: spacing.xs },
 }));

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'none',
   },
-  age: { gap: spacing.xs },
+  age: { flexShrink: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   // With large text, the price wraps below instead of squeezing the name.
   fill: { flexGrow: 1, flexBasis: '50%' },
   price: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  pack: { maxWidth: '40%' },
+  pack: { maxWidth: '46%' },
 });

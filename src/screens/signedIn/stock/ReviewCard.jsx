@@ -56,11 +56,7 @@ function ReviewCard({ row, onChoose, onSkip, onOpenPicker }) {
     <Card style={styles.card}>
       <View style={styles.row}>
         <RowSource row={row} />
-        <Badge
-          tone="caution"
-          label={t(`review.reasons.${reviewReason}`)}
-          style={styles.reason}
-        />
+        <Badge tone="caution" label={t(`review.reasons.${reviewReason}`)} />
       </View>
       <Divider />
       <View style={styles.row}>
@@ -107,7 +103,11 @@ export default memo(ReviewCard);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  reason: { maxWidth: '50%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   action: { flexGrow: 1, flexShrink: 1 },
 });

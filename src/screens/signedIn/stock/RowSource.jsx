@@ -20,5 +20,5 @@ export default function RowSource({ row, children }) {
 }
 
 const styles = StyleSheet.create({
-  source: { flex: 1, gap: spacing.xs / 2 },
+  source: { flexGrow: 1, flexBasis: '50%', gap: spacing.xs / 2 },
 });
