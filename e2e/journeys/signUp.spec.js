@@ -35,6 +35,21 @@ test('Firm setup scrolls to the first error', async ({ app, page }) => {
   await expect(page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
 });
 
+test('Firm setup focuses an added licence row before a later error', async ({
+  app,
+  page,
+}) => {
+  await app.open({ login: await createUser() });
+  await fillFirmDetails(page);
+  await getButton(page, 'Add another licence').click();
+  await getField(page, 'Drug licence number 2').fill('20B');
+  await getField(page, 'GSTIN (optional)').fill('27');
+
+  await getButton(page, SUBMIT_LABEL).click();
+
+  await expect(getField(page, 'Drug licence number 2')).toBeFocused();
+});
+
 test('Firm setup focuses a field that the server refuses', async ({
   app,
   page,

@@ -58,7 +58,7 @@ it('marks every required field of an empty form', async () => {
   await pressButton(app, SUBMIT_LABEL);
 
   expect(await findErrorMessages()).toEqual([
-    'Your name is required',
+    'Name required',
     'Firm name required',
     'Choose a firm type',
     'Address required',
@@ -99,6 +99,20 @@ it("shows the server's error beside its field until the field is corrected", asy
   await fillFields(app, { 'Business phone': '020 2445 0000' });
   await pressButton(app, SUBMIT_LABEL);
   expect(await screen.findByText(PENDING_TITLE)).toBeOnTheScreen();
+});
+
+it("shows the server's message when no field matches its error", async () => {
+  const { app } = await renderFilledFirmSetup();
+  const body = {
+    code: 'validation_error',
+    message: 'Check your details.',
+    fields: { firm: 'Refused' },
+  };
+  app.stubResponses(SAVE_REQUEST, { status: 422, body });
+
+  await pressButton(app, SUBMIT_LABEL);
+
+  expect(await screen.findByText(body.message)).toBeOnTheScreen();
 });
 
 it('keeps the form after a failed save and saves it on Retry', async () => {

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../../styles/tokens';
 import CityField from './CityField';
 import FormTextField from './FormTextField';
-import { getLicenceFieldName } from './formValues';
 import StateField from './StateField';
 
 export default function AddressFields() {
@@ -16,7 +15,6 @@ export default function AddressFields() {
     <>
       <FormTextField
         name="firm.address"
-        nextName="firm.area"
         label={t('address.label')}
         autoCapitalize="words"
         autoComplete="street-address"
@@ -24,7 +22,6 @@ export default function AddressFields() {
       />
       <FormTextField
         name="firm.area"
-        nextName="firm.city"
         label={t('area.label')}
         placeholder={t('area.placeholder')}
         autoCapitalize="words"
@@ -35,7 +32,6 @@ export default function AddressFields() {
         <StateField style={styles.state} />
         <FormTextField
           name="firm.pin"
-          nextName="firm.phone"
           label={t('pin.label')}
           inputMode="numeric"
           autoComplete="postal-code"
@@ -44,7 +40,6 @@ export default function AddressFields() {
       </View>
       <FormTextField
         name="firm.phone"
-        nextName={getLicenceFieldName(0)}
         label={t('phone.label')}
         hint={phone.trim() ? t('phone.hint') : t('phone.emptyHint')}
         inputMode="tel"

@@ -18,7 +18,6 @@ export default function FirmFields() {
       <FormHeading title={t('sections.identity')} />
       <FormTextField
         name="name"
-        nextName="firm.name"
         label={t('personName.label')}
         autoCapitalize="words"
         autoComplete="name"
@@ -26,7 +25,6 @@ export default function FirmFields() {
       />
       <FormTextField
         name="firm.name"
-        nextName="firm.type"
         label={t('firmName.label')}
         autoCapitalize="words"
         autoComplete="organization"
@@ -41,6 +39,7 @@ export default function FirmFields() {
       <LicenceFields />
       <FormTextField
         name="firm.gstin"
+        isLastInput
         label={t('gstin.label')}
         placeholder={t('gstin.placeholder')}
         {...CODE_INPUT_PROPS}

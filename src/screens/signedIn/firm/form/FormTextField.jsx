@@ -1,6 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 
 import TextField from '../../../../components/TextField';
+import { findNextFieldName } from './formValues';
 import { useFormField } from './useFormField';
 
 /** For codes, which a keyboard must neither correct nor fill in. */
@@ -12,17 +13,17 @@ export const CODE_INPUT_PROPS = {
 };
 
 /**
- * The keyboard's return key moves to the field `nextName`. `onPasteText` follows a
+ * The keyboard's return key moves to the next control. `onPasteText` follows a
  * change of several characters at once, because React Native reports no paste.
  */
 export default function FormTextField({
   name,
-  nextName,
+  isLastInput = false,
   rules,
   onPasteText,
   ...fieldProps
 }) {
-  const { setFocus } = useFormContext();
+  const { getValues, setFocus } = useFormContext();
   const { elementRef, value, setValue, error } = useFormField(name, {
     rules,
     isTextInput: true,
@@ -41,9 +42,9 @@ export default function FormTextField({
       value={value}
       error={error}
       onChangeText={handleChangeText}
-      enterKeyHint={nextName ? 'next' : 'done'}
-      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={nextName && (() => setFocus(nextName))}
+      enterKeyHint={isLastInput ? 'done' : 'next'}
+      submitBehavior="submit"
+      onSubmitEditing={() => setFocus(findNextFieldName(name, getValues()))}
       {...fieldProps}
     />
   );

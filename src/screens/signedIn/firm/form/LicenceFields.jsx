@@ -65,7 +65,6 @@ export default function LicenceFields() {
       <FormTextField
         key={row.id}
         name={fieldNames[index]}
-        nextName={fieldNames[index + 1] ?? 'firm.gstin'}
         rules={{
           validate: () => validateLicenceRow(getValues(ARRAY_NAME), index),
           deps: fieldNames,

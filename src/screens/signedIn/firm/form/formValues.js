@@ -1,6 +1,6 @@
 // The form's values follow the body of PUT /me, except that `firm.city` is a whole
 // city and that each licence is a `{text}` row, as useFieldArray requires.
-import { set } from 'react-hook-form';
+import { get, set } from 'react-hook-form';
 
 import {
   normalizeGstin,
@@ -13,6 +13,34 @@ const LICENCE_PATH_PATTERN = /^firm\.licenceNumbers(?:\.(\d+))?$/;
 
 export function getLicenceFieldName(rowIndex) {
   return `firm.licenceNumbers.${rowIndex}.text`;
+}
+
+/** The names of the controls, from top to bottom. */
+function listFieldNames({ firm }) {
+  return [
+    'name',
+    'firm.name',
+    'firm.type',
+    'firm.address',
+    'firm.area',
+    'firm.city',
+    'firm.pin',
+    'firm.phone',
+    ...firm.licenceNumbers.map((_row, index) => getLicenceFieldName(index)),
+    'firm.gstin',
+    'consent',
+  ];
+}
+
+export function findNextFieldName(fieldName, values) {
+  const fieldNames = listFieldNames(values);
+  return fieldNames[fieldNames.indexOf(fieldName) + 1];
+}
+
+export function findFirstInvalidFieldName(errors, values) {
+  return listFieldNames(values).find(
+    fieldName => get(errors, fieldName)?.message,
+  );
 }
 
 export function buildDefaultValues({ name, phone, firm }) {

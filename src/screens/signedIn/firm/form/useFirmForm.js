@@ -12,6 +12,7 @@ import {
   buildDefaultValues,
   buildFormErrors,
   buildProfileInput,
+  findFirstInvalidFieldName,
 } from './formValues';
 
 /**
@@ -28,15 +29,23 @@ export function useFirmForm({ onSaved } = {}) {
   const form = useForm({
     defaultValues: buildDefaultValues(user),
     errors: serverErrors,
+    // It would follow the order of mounting, in which an added licence row is last.
+    shouldFocusError: false,
   });
+
+  function focusFirstError(errors) {
+    form.setFocus(findFirstInvalidFieldName(errors, form.getValues()));
+  }
 
   function needsConfirmation(values) {
     return willResetVerification(user.firm, buildProfileInput(values).firm);
   }
 
   function showFailure(error, values) {
-    if (error.fields) {
-      setServerErrors(buildFormErrors(error.fields, values));
+    const errors = buildFormErrors(error.fields ?? {}, values);
+    if (findFirstInvalidFieldName(errors, values)) {
+      setServerErrors(errors);
+      focusFirstError(errors);
       return;
     }
     showFailureToast(error, {
@@ -55,20 +64,22 @@ export function useFirmForm({ onSaved } = {}) {
     });
   }
 
+  function saveOrConfirmValues(values) {
+    Keyboard.dismiss();
+    if (needsConfirmation(values)) {
+      setIsConfirmingReset(true);
+    } else {
+      saveValues(values);
+    }
+  }
+
   function submitForm() {
-    return form.handleSubmit(values => {
-      Keyboard.dismiss();
-      if (needsConfirmation(values)) {
-        setIsConfirmingReset(true);
-      } else {
-        saveValues(values);
-      }
-    })();
+    return form.handleSubmit(saveOrConfirmValues, focusFirstError)();
   }
 
   function confirmReset() {
     setIsConfirmingReset(false);
-    return form.handleSubmit(saveValues)();
+    return form.handleSubmit(saveValues, focusFirstError)();
   }
 
   return {
