@@ -8,6 +8,7 @@ import {
   publishPost,
 } from '../../../../dev/testing/feedFactories';
 import { deletePost } from '../../../../src/api/posts';
+import { fonts } from '../../../../src/styles/tokens';
 import { pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
@@ -29,7 +30,7 @@ async function createCommentedPost() {
   const { reader, author } = await createFeedMembers();
   const post = await publishPost(author);
   await addComment(reader, post);
-  return { author, post };
+  return { reader, author, post };
 }
 
 it('shows "Nothing yet" without notifications', async () => {
@@ -47,6 +48,16 @@ it('opens the post of a comment and marks the notification as read', async () =>
   expect(await screen.findByText(post.text)).toBeOnTheScreen();
   await pressButton(app, 'Back');
   await expectNoTabBadge();
+});
+
+it('shows the subject of a title in bold', async () => {
+  const { reader, author } = await createCommentedPost();
+
+  await renderNotifications(author);
+
+  expect(await screen.findByText(reader.firm.name)).toHaveStyle({
+    fontFamily: fonts.bold,
+  });
 });
 
 it('opens Profile for a verification result', async () => {

@@ -18,29 +18,14 @@ const TILES_BY_TYPE = {
   verification: { icon: 'shield-checkmark-outline', tone: 'positive' },
 };
 const REJECTION_TILE = { icon: 'alert-circle-outline', tone: 'danger' };
-const REJECTION_TITLE_PATTERN = /not verified$/;
-
-// The end of a title that is not its subject, and so is not bold.
-const TITLE_SUFFIX_PATTERNS = { comment: / commented$/, feed: / in .+$/ };
-
-function getTile({ type, title }) {
-  return type === 'verification' && REJECTION_TITLE_PATTERN.test(title)
-    ? REJECTION_TILE
-    : TILES_BY_TYPE[type];
-}
-
-function splitTitle({ type, title }) {
-  const suffixIndex =
-    TITLE_SUFFIX_PATTERNS[type]?.exec(title)?.index ?? title.length;
-  return [title.slice(0, suffixIndex), title.slice(suffixIndex)];
-}
 
 function NotificationRow({ notification, isFirst, isLast, onPress }) {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
-  const { type, title, body, read, createdAt } = notification;
+  const { type, title, subject, body, isRejection, read, createdAt } =
+    notification;
   const timeAgo = useTimeAgo(createdAt);
-  const [subject, suffix] = splitTitle(notification);
+  const tile = isRejection ? REJECTION_TILE : TILES_BY_TYPE[type];
   // A tile's own tint does not stand out from an unread row.
   const unreadTileStyle =
     type === 'comment' ? styles.highlightedTile : styles.plainTile;
@@ -54,15 +39,11 @@ function NotificationRow({ notification, isFirst, isLast, onPress }) {
       onPress={() => onPress(notification)}
       style={styles.row}
     >
-      <IconTile
-        {...getTile(notification)}
-        isRound
-        style={!read && unreadTileStyle}
-      />
+      <IconTile {...tile} isRound style={!read && unreadTileStyle} />
       <View style={styles.content}>
         <Typography>
           <Typography weight="bold">{subject}</Typography>
-          {suffix}
+          {title.slice(subject.length)}
         </Typography>
         {Boolean(body) && (
           <Typography color="textSupporting" numberOfLines={BODY_LINE_COUNT}>
