@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,10 +13,12 @@ import SheetPanel from './SheetPanel';
 export default function ModalSheet({ isVisible, onClose, ...panelProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A Modal would cover the screen that a pressed notification opens.
+  const isFocused = useIsFocused();
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

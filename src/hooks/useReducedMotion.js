@@ -1,21 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { createObservableValue } from '../utils/createObservableValue';
+
+// Read once, so that an entry animation has the setting before its first frame.
+const isReduced = createObservableValue(false);
+AccessibilityInfo.isReduceMotionEnabled().then(isReduced.setValue);
+AccessibilityInfo.addEventListener('reduceMotionChanged', isReduced.setValue);
+
 export function useReducedMotion() {
-  const [isReduced, setIsReduced] = useState(false);
-
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
-      if (isEnabled) {
-        setIsReduced(true);
-      }
-    });
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      setIsReduced,
-    );
-    return () => subscription.remove();
-  }, []);
-
-  return isReduced;
+  return useSyncExternalStore(isReduced.subscribe, isReduced.getValue);
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { requestOtp, verifyOtp } from '../api/auth';
@@ -27,7 +28,12 @@ async function requestCode(httpClient, phone) {
  */
 export function useRequestCode() {
   const httpClient = useHttpClient();
-  return useMutation({ mutationFn: phone => requestCode(httpClient, phone) });
+  return useMutation({
+    mutationFn: phone => requestCode(httpClient, phone),
+    // The code screen mounts next. On Android, a KeyboardAvoidingView that mounts
+    // under an open keyboard receives no event, and leaves its footer covered.
+    onMutate: () => Keyboard.dismiss(),
+  });
 }
 
 export function useVerifyCode(phone) {

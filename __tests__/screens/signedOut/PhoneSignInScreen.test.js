@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { generatePhone, lockPhone } from '../../../dev/testing/factories';
 import { APP_API_URL } from '../../support/interceptRequests';
@@ -48,6 +49,16 @@ it.each([
     expect(app.getRequests()).toEqual([]);
   },
 );
+
+it('closes the keyboard before the code screen mounts', async () => {
+  const app = await renderApp();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  app.holdResponses(CODE_REQUEST);
+
+  await submitPhone(app, generatePhone());
+
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
+});
 
 it('offers a retry when the server is unreachable', async () => {
   const app = await renderApp();

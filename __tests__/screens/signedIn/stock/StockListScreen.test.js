@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createMedicine } from '../../../../dev/testing/factories';
 import { runSql } from '../../../../dev/testing/runSql';
@@ -29,6 +30,15 @@ it('adds a medicine with the search picker', async () => {
     await screen.findByRole('heading', { name: '1 medicine' }),
   ).toBeOnTheScreen();
   expect(await fetchListedNames(member)).toEqual([medicine.name]);
+});
+
+it('closes the keyboard before the picker opens', async () => {
+  const { app } = await renderStockList();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton(app, 'Add medicine');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('removes a medicine', async () => {

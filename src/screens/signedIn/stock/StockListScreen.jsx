@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import ActionButton from '../../../components/ActionButton';
 import EmptyListView from '../../../components/EmptyListView';
@@ -48,6 +48,12 @@ export default function StockListScreen({ navigation }) {
   const isFiltered = searchText !== '';
   const closePicker = () => setIsPickerOpen(false);
 
+  function openPicker() {
+    // On Android, a sheet avoids only a keyboard that opens after it.
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
   function renderListing({ item, index }) {
     return (
       <ListingRow
@@ -73,11 +79,7 @@ export default function StockListScreen({ navigation }) {
       }
       footer={
         <FooterBar>
-          <ActionButton
-            label={t('list.add')}
-            icon="add"
-            onPress={() => setIsPickerOpen(true)}
-          />
+          <ActionButton label={t('list.add')} icon="add" onPress={openPicker} />
         </FooterBar>
       }
     >
