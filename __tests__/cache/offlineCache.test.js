@@ -1,4 +1,3 @@
-import { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -6,6 +5,7 @@ import {
 
 import { createFakeStorage } from '../../dev/fakes/storage';
 import { ApiError } from '../../src/api/ApiError';
+import { createQueryClient } from '../../src/cache/createQueryClient';
 import { createPersistOptions } from '../../src/cache/offlineCache';
 import { queryKeys } from '../../src/cache/queryKeys';
 
@@ -13,9 +13,7 @@ const ONE_MEGABYTE = 1_000_000;
 
 function createCache(storage = createFakeStorage()) {
   const session = new AbortController();
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: { gcTime: Infinity } },
-  });
+  const queryClient = createQueryClient();
   const options = {
     queryClient,
     ...createPersistOptions(storage, session.signal),

@@ -70,3 +70,11 @@ it('shows the footer only after the last page', async () => {
 
   expect(screen.getByText('End')).toBeOnTheScreen();
 });
+
+it('announces that the next page is loading', async () => {
+  await render(<List />);
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 
 import { createFakeNetwork } from '../../dev/fakes/device';
+import { createFakePushService } from '../../dev/fakes/pushService';
+import { createQueryClient } from '../../src/cache/createQueryClient';
 import { ServicesContext } from '../../src/hooks/useServices';
 
 /**
@@ -8,11 +10,13 @@ import { ServicesContext } from '../../src/hooks/useServices';
  * client.
  */
 export function createQueryWrapper() {
-  const httpClient = { get: jest.fn() };
-  const services = { httpClient, network: createFakeNetwork() };
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: { gcTime: Infinity, retry: false } },
-  });
+  const httpClient = { get: jest.fn(), patch: jest.fn(), post: jest.fn() };
+  const services = {
+    httpClient,
+    network: createFakeNetwork(),
+    pushService: createFakePushService(),
+  };
+  const queryClient = createQueryClient();
 
   function Wrapper({ children }) {
     return (

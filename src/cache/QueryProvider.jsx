@@ -1,31 +1,15 @@
-import {
-  focusManager,
-  onlineManager,
-  QueryClient,
-} from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../hooks/useServices';
+import { createQueryClient } from './createQueryClient';
 import { createPersistOptions } from './offlineCache';
-
-const DEFAULT_OPTIONS = {
-  queries: {
-    // A garbage-collected query would also leave the offline cache.
-    gcTime: Infinity,
-    // Screens offer Retry after one timeout instead of waiting through several.
-    retry: false,
-  },
-  // An offline write fails visibly instead of being sent at some later time.
-  mutations: { networkMode: 'always', gcTime: 0 },
-};
 
 /** Provides the server cache of one login. Remounting it discards the cache. */
 export default function QueryProvider({ children }) {
   const { appState, httpClient, network, storage } = useServices();
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: DEFAULT_OPTIONS }),
-  );
+  const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() =>
     createPersistOptions(storage, httpClient.session.getSignal()),
   );

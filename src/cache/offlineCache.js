@@ -32,7 +32,10 @@ function selectRetainedQueries(queries) {
     ([resource, { queryCount }]) =>
       queries
         .filter(query => query.queryKey[0] === resource)
-        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .sort(
+          (first, second) =>
+            second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+        )
         .slice(0, queryCount),
   );
 }
@@ -71,7 +74,7 @@ export async function clearOfflineCache(storage) {
 
 /**
  * Stores each query as its own value, and only when its data has changed. The
- * stock persister rewrites the whole cache as one value, which outgrows
+ * library's persister rewrites the whole cache as one value, which outgrows
  * Android's limit.
  */
 function createPersister(storage, sessionSignal) {

@@ -40,3 +40,13 @@ export function replaceCachedPages(queryClient, queryKey, firstPage) {
     pageParams: [null],
   });
 }
+
+/** Keeps only the first page of each paginated query under `queryKey`, so that a refetch is one request. */
+export function dropLaterPages(queryClient, queryKey) {
+  queryClient
+    .getQueriesData({ queryKey })
+    .filter(([, data]) => data?.pages.length > 1)
+    .forEach(([matchedKey, data]) =>
+      replaceCachedPages(queryClient, matchedKey, data.pages[0]),
+    );
+}

@@ -51,7 +51,7 @@ export default function PaginatedList({
   header,
   footer,
   hasGaps = false,
-  onRefresh = query.refetch,
+  onRefresh = query.refetchFirstPage,
   contentContainerStyle,
   ...listProps
 }) {

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { deleteAccount, saveProfile } from '../api/me';
+import { invalidateKeys } from '../cache/invalidateKeys';
 import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { useSignOut } from './useSignOut';
@@ -25,9 +26,7 @@ export function useSaveProfile() {
       // A GET /me in flight may have been answered before the save.
       await queryClient.cancelQueries({ queryKey: queryKeys.currentUser() });
       queryClient.setQueryData(queryKeys.currentUser(), user);
-      PROFILE_DEPENDENT_KEYS.forEach(queryKey =>
-        queryClient.invalidateQueries({ queryKey }),
-      );
+      invalidateKeys(queryClient, PROFILE_DEPENDENT_KEYS);
     },
   });
 }

@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { blockFirm, fetchBlockedFirms, unblockFirm } from '../api/blockedFirms';
-import { updateCachedItems } from '../cache/pageCache';
+import { invalidateKeys } from '../cache/invalidateKeys';
+import { dropLaterPages, updateCachedItems } from '../cache/pageCache';
 import { removeFeedPosts } from '../cache/postCache';
 import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
@@ -20,9 +21,10 @@ function applyBlockState(queryClient, firmId, isBlocked) {
     queryKeys.firm(firmId),
     firm => firm && { ...firm, isBlocked },
   );
-  BLOCK_DEPENDENT_KEYS.forEach(queryKey =>
-    queryClient.invalidateQueries({ queryKey }),
-  );
+  // A refetch would reuse some of their pages.
+  dropLaterPages(queryClient, queryKeys.comments());
+  dropLaterPages(queryClient, queryKeys.notifications());
+  invalidateKeys(queryClient, BLOCK_DEPENDENT_KEYS);
 }
 
 export function useBlockedFirms() {

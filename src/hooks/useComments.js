@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   createComment,
@@ -6,8 +7,13 @@ import {
   fetchComments,
   reportComment,
 } from '../api/posts';
-import { updateCachedItems, updateCachedPages } from '../cache/pageCache';
+import {
+  dropLaterPages,
+  updateCachedItems,
+  updateCachedPages,
+} from '../cache/pageCache';
 import { queryKeys } from '../cache/queryKeys';
+import { findPage } from '../utils/pages';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
 
@@ -30,11 +36,22 @@ function invalidateThread(queryClient, postId) {
   queryClient.invalidateQueries({ queryKey: queryKeys.comments(postId) });
 }
 
+/** New comments follow the loaded ones, so a refetch requests only the last loaded page. */
 export function useComments(postId) {
   const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+
+  // The next visit refetches the thread from its start.
+  useEffect(
+    () => () => dropLaterPages(queryClient, queryKeys.comments(postId)),
+    [queryClient, postId],
+  );
+
   return usePaginatedQuery({
     queryKey: queryKeys.comments(postId),
-    fetchPage: page => fetchComments(httpClient, postId, page),
+    fetchPage: ({ cursor, signal }, cachedPages) =>
+      findPage(cachedPages.slice(0, -1), cursor) ??
+      fetchComments(httpClient, postId, { cursor, signal }),
   });
 }
 

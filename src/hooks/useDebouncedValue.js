@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 
-const DEFAULT_DELAY_MS = 300;
+const DEBOUNCE_DELAY_MS = 300;
 
-export function useDebouncedValue(value, delayMs = DEFAULT_DELAY_MS) {
+export function useDebouncedValue(value) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
 
   return debouncedValue;
 }

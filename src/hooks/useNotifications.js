@@ -1,56 +1,48 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import {
   fetchNotifications,
   markAllNotificationsRead,
   markNotificationRead,
 } from '../api/notifications';
-import { replaceCachedPages, updateCachedPages } from '../cache/pageCache';
+import { updateCachedItems, updateCachedPages } from '../cache/pageCache';
 import { queryKeys } from '../cache/queryKeys';
+import { findPage, mergeFirstPages } from '../utils/pages';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
 import { useServices } from './useServices';
 
 const queryKey = queryKeys.notifications();
 
-function useNotificationsQuery() {
+/** New notifications precede the loaded ones, so a refetch requests only the first page. */
+export function useNotifications() {
   const { httpClient, pushService } = useServices();
+
+  async function fetchFirstPage(signal, cachedPages) {
+    const page = await fetchNotifications(httpClient, { signal });
+    // Not in an effect: Android suspends timers, and so renders, in the background.
+    pushService.syncNotifications(page.items);
+    return cachedPages.length > 1
+      ? mergeFirstPages(page, cachedPages[0])
+      : page;
+  }
 
   return usePaginatedQuery({
     queryKey,
-    async fetchPage({ cursor, signal }) {
-      const page = await fetchNotifications(httpClient, { cursor, signal });
+    fetchPage({ cursor, signal }, cachedPages) {
       if (!cursor) {
-        // Not in an effect: Android suspends timers, and so renders, in the background.
-        pushService.syncNotifications(page.items);
+        return fetchFirstPage(signal, cachedPages);
       }
-      return page;
+      return (
+        findPage(cachedPages, cursor) ??
+        fetchNotifications(httpClient, { cursor, signal })
+      );
     },
   });
 }
 
 export function useUnreadCount() {
-  return useNotificationsQuery().data?.pages[0].unreadCount ?? 0;
-}
-
-/** Older pages are dropped when the screen loses focus, so that an event refetches one page. */
-export function useNotifications() {
-  const queryClient = useQueryClient();
-
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        const pages = queryClient.getQueryData(queryKey)?.pages;
-        if (pages?.length > 1) {
-          replaceCachedPages(queryClient, queryKey, pages[0]);
-        }
-      },
-      [queryClient],
-    ),
-  );
-  return useNotificationsQuery();
+  return useNotifications().data?.pages[0].unreadCount ?? 0;
 }
 
 /** The mutation takes an unread notification's ID. */
@@ -61,7 +53,14 @@ export function useMarkRead() {
   return useMutation({
     mutationFn: notificationId =>
       markNotificationRead(httpClient, notificationId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+    onSuccess(_response, notificationId) {
+      updateCachedItems(queryClient, queryKey, items =>
+        items.map(item =>
+          item.id === notificationId ? { ...item, read: true } : item,
+        ),
+      );
+      queryClient.invalidateQueries({ queryKey });
+    },
   });
 }
 

@@ -60,6 +60,7 @@ export function useDeletePost() {
     mutationFn: ({ id }) => deletePost(httpClient, id),
     onSuccess(_response, { id }) {
       removeFeedPosts(queryClient, post => post.id === id);
+      queryClient.setQueryData(queryKeys.post(id), null);
       queryClient.invalidateQueries({ queryKey: queryKeys.notifications() });
     },
   });

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   addListing,
@@ -7,7 +8,8 @@ import {
   removeListing,
   saveImport,
 } from '../api/stock';
-import { updateCachedPages } from '../cache/pageCache';
+import { invalidateKeys } from '../cache/invalidateKeys';
+import { dropLaterPages, updateCachedPages } from '../cache/pageCache';
 import { queryKeys } from '../cache/queryKeys';
 import { useHttpClient } from './useHttpClient';
 import { usePaginatedQuery } from './usePaginatedQuery';
@@ -20,6 +22,14 @@ const STOCK_DEPENDENT_KEYS = [
 
 export function useStockList(searchText) {
   const httpClient = useHttpClient();
+  const queryClient = useQueryClient();
+
+  // The next visit would otherwise refetch every page that was scrolled through.
+  useEffect(
+    () => () => dropLaterPages(queryClient, queryKeys.stock(searchText)),
+    [queryClient, searchText],
+  );
+
   return usePaginatedQuery({
     queryKey: queryKeys.stock(searchText),
     fetchPage: page => fetchStock(httpClient, searchText, page),
@@ -45,6 +55,10 @@ function removeCachedListing(queryClient, medicineId) {
     items: page.items.filter(({ medicine }) => medicine.id !== medicineId),
     totalCount: page.totalCount - 1,
   }));
+  // A request in flight would bring the row back.
+  if (queryClient.isFetching({ queryKey: queryKeys.stock() })) {
+    refetchListings(queryClient);
+  }
 }
 
 function useStockMutation(sendRequest, updateListings = refetchListings) {
@@ -55,9 +69,7 @@ function useStockMutation(sendRequest, updateListings = refetchListings) {
     mutationFn: variables => sendRequest(httpClient, variables),
     onSuccess(_response, variables) {
       updateListings(queryClient, variables);
-      STOCK_DEPENDENT_KEYS.forEach(queryKey =>
-        queryClient.invalidateQueries({ queryKey }),
-      );
+      invalidateKeys(queryClient, STOCK_DEPENDENT_KEYS);
     },
   });
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeCamera } from '../../../../dev/fakes/camera';
 import { createMember } from '../../../../dev/testing/factories';
-import { findButton } from '../../../support/inputSteps';
+import { findButton, pressButton } from '../../../support/inputSteps';
 import { renderApp } from '../../../support/renderApp';
 
 async function renderScan(cameraOptions) {
@@ -103,14 +103,21 @@ describe('camera', () => {
     expect(camera.getState().isRunning).toBe(true);
   });
 
-  it('turns the torch on and off', async () => {
-    const { camera, user } = await renderScan();
+  it('turns the torch on', async () => {
+    const app = await renderScan();
 
-    await user.press(await findButton('Turn torch on'));
-    expect(camera.getState().isTorchOn).toBe(true);
+    await pressButton(app, 'Turn torch on');
 
-    await user.press(await findButton('Turn torch off'));
-    expect(camera.getState().isTorchOn).toBe(false);
+    expect(app.camera.getState().isTorchOn).toBe(true);
+  });
+
+  it('turns the torch off again', async () => {
+    const app = await renderScan();
+    await pressButton(app, 'Turn torch on');
+
+    await pressButton(app, 'Turn torch off');
+
+    expect(app.camera.getState().isTorchOn).toBe(false);
   });
 
   it('offers no torch on a phone without one', async () => {

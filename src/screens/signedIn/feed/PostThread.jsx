@@ -58,7 +58,7 @@ export default function PostThread({
 
   return (
     <Screen header={header} footer={footer}>
-      {!isOnline && <OfflineBar />}
+      {!isOnline && <OfflineBar onRetry={onRefreshPost} />}
       <CommentList
         query={commentsQuery}
         ownFirmId={firm.id}
@@ -77,7 +77,7 @@ export default function PostThread({
         onOpenFirm={openFirm}
         onOpenMenu={setMenuComment}
         onRefresh={() =>
-          Promise.all([onRefreshPost(), commentsQuery.refetch()])
+          Promise.all([onRefreshPost(), commentsQuery.refetchFirstPage()])
         }
         {...listProps}
       />

@@ -53,7 +53,10 @@ export default function CompanyContactScreen({ navigation, route }) {
             />
           }
           onRefresh={() =>
-            Promise.all([companyQuery.refetch(), stockistsQuery.refetch()])
+            Promise.all([
+              companyQuery.refetch(),
+              stockistsQuery.refetchFirstPage(),
+            ])
           }
         />
       ) : (

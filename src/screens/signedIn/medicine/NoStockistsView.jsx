@@ -65,7 +65,7 @@ export default function NoStockistsView({ medicineId, city, onRefresh }) {
       header={header}
       fallback={<NextPageStatus query={query} />}
       footer={<Notice text={t('adviceNotice')} />}
-      onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
+      onRefresh={() => Promise.all([onRefresh(), query.refetchFirstPage()])}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   addComment,
@@ -15,6 +15,17 @@ beforeEach(async () => {
   ({ reader, author } = await createFeedMembers());
   post = await publishPost(author);
 });
+
+async function deleteOwnPost(app) {
+  await pressButton(app, 'Post options');
+  await pressButton(app, 'Delete post');
+  await pressButton(app, 'Delete');
+}
+
+function pressPostNotification(app) {
+  const notification = { id: 'scripted', type: 'comment', targetId: post.id };
+  return act(() => app.services.pushService.pressNotification(notification));
+}
 
 it('sends the chosen reason with a report, and keeps the post', async () => {
   const app = await renderFeed(reader);
@@ -74,9 +85,7 @@ it('restores the posts of an unblocked firm', async () => {
 it('deletes an own post after confirmation, and returns to the feed', async () => {
   const app = await renderPost(author, post);
 
-  await pressButton(app, 'Post options');
-  await pressButton(app, 'Delete post');
-  await pressButton(app, 'Delete');
+  await deleteOwnPost(app);
 
   expect(await screen.findByText(/^No posts in/)).toBeOnTheScreen();
 });
@@ -84,13 +93,38 @@ it('deletes an own post after confirmation, and returns to the feed', async () =
 it('completes a deletion that is retried after a lost response', async () => {
   const app = await renderFeed(author);
   const restoreResponses = app.dropResponses('DELETE /posts/*');
-  await pressButton(app, 'Post options');
-  await pressButton(app, 'Delete post');
-  await pressButton(app, 'Delete');
+  await deleteOwnPost(app);
   await screen.findByRole('button', { name: 'Retry' });
   restoreResponses();
 
   await pressButton(app, 'Retry');
 
   expect(await screen.findByText('Post deleted')).toBeOnTheScreen();
+});
+
+it('does not cover the screen that a pressed notification opens', async () => {
+  const app = await renderFeed(reader);
+  await pressButton(app, 'Post options');
+
+  await pressPostNotification(app);
+
+  await screen.findByRole('heading', { name: 'Comments' });
+  expect(
+    screen.queryByText('View firm', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+it('keeps no offline copy of a deleted own post', async () => {
+  const app = await renderPost(author, post);
+  await deleteOwnPost(app);
+  await screen.findByText(/^No posts in/);
+  await app.setIsOnline(false);
+
+  await pressPostNotification(app);
+
+  expect(
+    await screen.findByRole('heading', {
+      name: 'This post is no longer available',
+    }),
+  ).toBeOnTheScreen();
 });

@@ -1,0 +1,3 @@
+export function invalidateKeys(queryClient, queryKeys) {
+  queryKeys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
+}
