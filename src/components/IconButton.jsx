@@ -9,7 +9,6 @@ export default function IconButton({
   label,
   color = 'text',
   size = sizes.iconLarge,
-  isDisabled = false,
   style,
   ...pressableProps
 }) {
@@ -17,15 +16,10 @@ export default function IconButton({
     <Pressable
       role="button"
       aria-label={label}
-      disabled={isDisabled}
       style={({ pressed }) => [styles.button, style, pressed && styles.pressed]}
       {...pressableProps}
     >
-      <Icon
-        name={icon}
-        size={size}
-        color={isDisabled ? 'fieldOutline' : color}
-      />
+      <Icon name={icon} size={size} color={color} />
     </Pressable>
   );
 }

@@ -11,8 +11,6 @@ export default function SelectField({
   label,
   value,
   error,
-  hint,
-  style,
   ...pressableProps
 }) {
   const styles = useStyles();
@@ -22,14 +20,12 @@ export default function SelectField({
       label={label}
       isLabelRaised={Boolean(value || error)}
       error={error}
-      hint={hint}
-      style={style}
     >
       <Pressable
         role="button"
         aria-label={label}
         aria-valuetext={value}
-        accessibilityHint={error || hint}
+        accessibilityHint={error}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         {...pressableProps}
       >

@@ -25,7 +25,6 @@ export default function TextField({
   trailing,
   counter,
   multiline = false,
-  onFocus,
   onBlur,
   style,
   inputStyle,
@@ -35,11 +34,6 @@ export default function TextField({
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
   const isLabelRaised = isFocused || Boolean(value || prefix || error);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -73,7 +67,7 @@ export default function TextField({
           selectionColor={colors.brand}
           maxFontSizeMultiplier={maxFontScales.field}
           multiline={multiline}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, multiline && styles.multilineInput, inputStyle]}
           {...inputProps}
