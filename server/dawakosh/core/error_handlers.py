@@ -95,5 +95,7 @@ def get_field_message(details: ErrorDetails) -> str:
             return f"Use at least {details['ctx']['min_length']} characters"
         case "string_too_long":
             return f"Use at most {details['ctx']['max_length']} characters"
+        case "string_pattern_mismatch":
+            return "This is not in the right format"
         case _:
             return details["msg"]

@@ -1,11 +1,14 @@
 """Base classes of request and response bodies, whose JSON fields are camelCase."""
 
+import unicodedata
 from typing import Generic, TypeVar
 
 from pydantic import BaseModel, ConfigDict, field_validator
 from pydantic.alias_generators import to_camel
 
 NUL_CHARACTER_MESSAGE = "This text has a character that cannot be saved"
+# Unicode control, format and separator characters.
+INVISIBLE_CATEGORIES = {"Cc", "Cf", "Zl", "Zp", "Zs"}
 
 ItemT = TypeVar("ItemT")
 
@@ -22,6 +25,15 @@ class InputModel(BaseModel):
         if any(isinstance(item, str) and "\0" in item for item in items):
             raise ValueError(NUL_CHARACTER_MESSAGE)
         return value
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def clear_invisible_text(cls, value: object) -> object:
+        """Stripping whitespace keeps zero-width characters, which would pass `min_length`."""
+        is_invisible = isinstance(value, str) and all(
+            unicodedata.category(character) in INVISIBLE_CATEGORIES for character in value
+        )
+        return "" if is_invisible else value
 
 
 class OutputModel(BaseModel):

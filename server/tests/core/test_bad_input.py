@@ -1,5 +1,8 @@
 import pytest
 
+from tests.auth.otp_requests import verify_code
+from tests.feed.feed_requests import send_post
+
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
@@ -41,3 +44,16 @@ async def test_nul_in_query_is_refused(client, member):
 
 async def test_unknown_path_gets_common_error_body(client):
     assert (await client.get("/unknown")).json() == {"code": "http_404", "message": "Not Found"}
+
+
+@pytest.mark.parametrize("text", ["\u200b", " \ufeff\n", "\x1f"])
+async def test_invisible_text_counts_as_empty(client, member, text):
+    response = await send_post(client, member, text=text)
+
+    assert response.json()["fields"] == {"text": "This cannot be empty"}
+
+
+async def test_format_error_does_not_show_its_pattern(client):
+    response = await verify_code(client, "12345")
+
+    assert response.json()["fields"] == {"code": "This is not in the right format"}
