@@ -7,12 +7,18 @@ import pytest
 from typer.testing import CliRunner
 
 from dawakosh import cli
-from dawakosh.app import create_app
 from dawakosh.core.database import Base, create_database_engine, create_session_factory
 from dawakosh.core.dependencies import AppContext
 from dev.provisioning import create_temporary_database
 from tests.factories.accounts import create_member, create_operator
-from tests.support import FakeClock, OtpOutbox, build_services, build_settings, create_client
+from tests.support import (
+    FakeClock,
+    OtpOutbox,
+    build_services,
+    build_settings,
+    create_client,
+    create_test_app,
+)
 
 pytest_plugins = ["tests.live_server"]
 
@@ -66,7 +72,7 @@ def services(clock, otp_outbox):
 @pytest.fixture(scope="session")
 def shared_app(database_url):
     """Building the routes takes longer than most tests run, so they share one app."""
-    return create_app(build_settings(database_url), build_services(FakeClock(), OtpOutbox()))
+    return create_test_app(database_url)
 
 
 @pytest.fixture

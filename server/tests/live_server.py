@@ -4,7 +4,7 @@ import asyncio
 import json
 import socket
 from contextlib import AsyncExitStack, asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import httpx
 import pytest
@@ -12,7 +12,7 @@ import uvicorn
 import websockets
 from fastapi import FastAPI
 
-from dawakosh.app import create_app
+from tests.support import create_test_app
 
 LOOPBACK_HOST = "127.0.0.1"
 RECEIVE_TIMEOUT_SECONDS = 10
@@ -73,7 +73,14 @@ async def run_live_server(app):
             await server_task
 
 
+@pytest.fixture(scope="session")
+def shared_live_app(database_url):
+    return create_test_app(database_url)
+
+
 @pytest.fixture
-async def live_server(session, settings, services):
-    async with run_live_server(create_app(settings, services)) as server:
+async def live_server(shared_live_app, session, settings, services):
+    state = shared_live_app.state
+    state.context = replace(state.context, settings=settings, services=services)
+    async with run_live_server(shared_live_app) as server:
         yield server

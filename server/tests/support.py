@@ -8,6 +8,7 @@ from datetime import UTC, datetime, timedelta
 import httpx
 from pydantic import SecretStr
 
+from dawakosh.app import create_app
 from dawakosh.core.services import Services
 from dawakosh.core.settings import ApiSettings
 
@@ -65,6 +66,11 @@ def build_services(clock, otp_outbox):
         generate_otp=otp_outbox.generate_otp,
         dispatch_otp=otp_outbox.dispatch_otp,
     )
+
+
+def create_test_app(database_url):
+    """Create an app whose `state.context` each test replaces with its own clock and settings."""
+    return create_app(build_settings(database_url), build_services(FakeClock(), OtpOutbox()))
 
 
 def create_client(app, client_address="127.0.0.1"):
