@@ -47,6 +47,7 @@ class Medicine(Base):
             postgresql_include=["form_key"],
             postgresql_where=text("active AND composition_key IS NOT NULL"),
         ),
+        Index(None, "rank", postgresql_where=text(f"rank < {MAX_RANK}")),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -13,7 +13,7 @@ from dawakosh.catalogue_maintenance import staging
 from dawakosh.catalogue_maintenance.file_parser import CatalogueFileParser
 from dawakosh.catalogue_maintenance.schemas import CatalogueImportOutput
 from dawakosh.catalogue_maintenance.service import lock_catalogue
-from dawakosh.search.index import index_medicines
+from dawakosh.search.index import MIN_MEDICINE_COUNT_TO_ANALYSE, index_medicines
 
 BATCH_SIZE = 20_000
 
@@ -57,7 +57,8 @@ async def import_catalogue_file(
 
     if changed_ids:
         report_progress(ImportProgress("Indexing", completed=0, total=None))
-        await staging.refresh_statistics(session)
+        if len(changed_ids) >= MIN_MEDICINE_COUNT_TO_ANALYSE:
+            await staging.refresh_statistics(session)
         await index_medicines(session, changed_ids)
         report_progress(ImportProgress("Indexing", completed=1, total=1))
     return _build_report(parser, staging.ChangeCounts(created_count, updated_count))

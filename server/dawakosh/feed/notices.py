@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, select
+from sqlalchemy import ColumnElement, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -59,7 +59,8 @@ async def notify_city(session: AsyncSession, post_id: UUID) -> None:
     )
     recipient_id = await _insert_notifications(
         session,
-        User.id.in_(subscriber_ids) & User.notify_feed,
+        # With IN, PostgreSQL scans all users of the country for a post in a large city.
+        (User.id == any_(func.array(subscriber_ids.scalar_subquery()))) & User.notify_feed,
         notification_type=NotificationType.FEED,
         title=build_feed_title(SUBJECT_BY_TAG[post.tag], city_name),
         post_id=post.id,

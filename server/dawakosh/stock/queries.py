@@ -22,9 +22,9 @@ def build_stockist_count(city_id: UUID | None) -> ScalarSelect[int]:
     )
 
 
-def build_stocked_condition(city_id: UUID) -> Exists:
-    """Test whether the enclosing statement's `Medicine` has a stockist in `city_id`."""
-    return exists().where(StockListing.medicine_id == Medicine.id, StockListing.city_id == city_id)
+def build_stocked_condition(medicine_id: ColumnElement[UUID], city_id: UUID) -> Exists:
+    """Test whether `medicine_id` has a stockist in `city_id`."""
+    return exists().where(StockListing.medicine_id == medicine_id, StockListing.city_id == city_id)
 
 
 def build_updated_at(source: StockSource) -> ColumnElement[datetime]:

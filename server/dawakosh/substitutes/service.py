@@ -19,6 +19,9 @@ from dawakosh.substitutes.schemas import (
     UnitPriceOutput,
 )
 
+# Filters on this alias read only ix_medicines_substitutes, never the rows that they reject.
+candidate = Medicine.__table__.alias("candidate")
+
 
 async def get_medicine_detail(
     session: AsyncSession, medicine: Medicine, user_id: UUID
@@ -51,9 +54,10 @@ async def list_substitutes(
     city_id = stocked_city_id or await session.scalar(
         select(Firm.city_id).where(Firm.owner_id == user_id)
     )
-    has_same_form = Medicine.form_key == medicine.form_key
+    has_same_form = candidate.c.form_key == medicine.form_key
     statement = (
         select(Medicine, build_stockist_count(city_id))
+        .join(candidate, candidate.c.id == Medicine.id)
         .options(joinedload(Medicine.company).load_only(Company.name))
         .where(_build_substitute_condition(medicine))
         .where(has_same_form if form_group is FormGroup.SAME else ~has_same_form)
@@ -61,12 +65,13 @@ async def list_substitutes(
     if stocked_city_id is not None:
         # Evaluated once: a city without stockists then needs no probe for each substitute.
         has_stockists = exists().where(StockList.city_id == stocked_city_id)
-        statement = statement.where(has_stockists, build_stocked_condition(stocked_city_id))
+        is_stocked = build_stocked_condition(candidate.c.id, stocked_city_id)
+        statement = statement.where(has_stockists, is_stocked)
     return await fetch_page(
         session,
         statement,
         page_request,
-        sort_columns=[Medicine.mrp_paise, Medicine.id],
+        sort_columns=[candidate.c.mrp_paise, candidate.c.id],
         build_item=_build_substitute,
     )
 
@@ -75,7 +80,7 @@ async def _count_substitutes(session: AsyncSession, medicine: Medicine) -> tuple
     """Return the counts of the same form and of other forms."""
     if medicine.is_composition_incomplete:
         return 0, 0
-    statement = select(func.count(), func.count().filter(Medicine.form_key == medicine.form_key))
+    statement = select(func.count(), func.count().filter(candidate.c.form_key == medicine.form_key))
     result = await session.execute(statement.where(_build_substitute_condition(medicine)))
     total_count, same_form_count = result.one()
     return same_form_count, total_count - same_form_count
@@ -84,9 +89,9 @@ async def _count_substitutes(session: AsyncSession, medicine: Medicine) -> tuple
 def _build_substitute_condition(medicine: Medicine) -> ColumnElement[bool]:
     """`medicine` must have a key: SQLAlchemy would turn a comparison with None into IS NULL."""
     return and_(
-        Medicine.composition_key == medicine.composition_key,
-        Medicine.active,
-        Medicine.id != medicine.id,
+        candidate.c.composition_key == medicine.composition_key,
+        candidate.c.active,
+        candidate.c.id != medicine.id,
     )
 
 

@@ -49,6 +49,7 @@ def upgrade() -> None:
         postgresql_include=["form_key"],
         postgresql_where=sa.text("active AND composition_key IS NOT NULL"),
     )
+    op.create_index(None, "medicines", ["rank"], postgresql_where=sa.text("rank < 1000000000"))
 
 
 def downgrade() -> None:
