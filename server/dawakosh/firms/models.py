@@ -34,7 +34,10 @@ class Firm(Base):
         Index(None, "updated_at", "id"),
         # Without fastupdate a GIN index has no pending list, which every look-up would scan.
         Index(
-            None, "licence_numbers", postgresql_using="gin", postgresql_with={"fastupdate": "off"}
+            "ix_firms_licence_keys",
+            text("get_licence_keys(licence_numbers)"),
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
         ),
         Index(
             "ix_firms_name_words",

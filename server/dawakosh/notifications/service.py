@@ -60,28 +60,19 @@ async def mark_all_read(session: AsyncSession, user_id: UUID) -> None:
     )
 
 
-async def notify_verification_result(
-    session: AsyncSession,
-    *,
-    user_id: UUID,
-    firm_id: UUID,
-    is_verified: bool,
-    reject_reason: str | None,
-    now: datetime,
-) -> None:
-    """Notify `user_id` of the operator's decision. No preference turns this off."""
-    firm = await session.get_one(Firm, firm_id)
+async def notify_verification_result(session: AsyncSession, firm: Firm, now: datetime) -> None:
+    """Notify the owner of `firm` of the operator's decision. No preference turns this off."""
     session.add(
         Notification(
-            user_id=user_id,
+            user_id=firm.owner_id,
             type=NotificationType.VERIFICATION,
-            target_id=firm_id,
-            title=VERIFIED_TITLE if is_verified else REJECTED_TITLE,
-            body=_describe_verified_rights(firm.type) if is_verified else reject_reason,
+            target_id=firm.id,
+            title=VERIFIED_TITLE if firm.verified else REJECTED_TITLE,
+            body=_describe_verified_rights(firm.type) if firm.verified else firm.reject_reason,
             created_at=now,
         )
     )
-    await publish_event(session, EventType.NOTIFICATION_CREATED, audience_id=user_id)
+    await publish_event(session, EventType.NOTIFICATION_CREATED, audience_id=firm.owner_id)
 
 
 async def save_prefs(session: AsyncSession, user_id: UUID, prefs: NotificationPrefsInput) -> None:

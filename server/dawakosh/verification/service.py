@@ -22,6 +22,7 @@ from dawakosh.firms.service import get_firm
 from dawakosh.notifications.service import notify_verification_result
 from dawakosh.verification.schemas import FirmReviewOutput, VerificationInput
 
+MAX_RESOLVED_MATCH_COUNT = 100
 ALLOWED_TRANSITIONS = {
     (Verification.PENDING, Verification.VERIFIED),
     (Verification.PENDING, Verification.REJECTED),
@@ -40,7 +41,7 @@ async def list_firms(
     if verification:
         statement = statement.where(Firm.verification == verification)
     if query.strip():
-        statement = statement.where(_build_query_condition(query))
+        statement = statement.where(await _resolve_query_condition(session, query))
     return await fetch_page(
         session,
         statement,
@@ -58,6 +59,7 @@ async def decide_verification(
     if is_rejection and not decision.reject_reason:
         raise InvalidInputError("A rejection needs a reason.", field="rejectReason")
 
+    await _lock_owner(session, firm_id)
     firm = await get_firm(session, firm_id, for_update=True)
     if firm.updated_at != decision.updated_at:
         raise ConflictError("This firm changed after you reviewed it. Review it again.")
@@ -70,15 +72,30 @@ async def decide_verification(
     await publish_event(
         session, EventType.VERIFICATION_CHANGED, audience_id=firm.owner_id, firm_id=firm.id
     )
-    await notify_verification_result(
-        session,
-        user_id=firm.owner_id,
-        firm_id=firm.id,
-        is_verified=firm.verified,
-        reject_reason=firm.reject_reason,
-        now=now,
-    )
+    await notify_verification_result(session, firm, now)
     return firm
+
+
+async def _lock_owner(session: AsyncSession, firm_id: UUID) -> None:
+    """Account deletion locks the user and then the firm. The opposite order would deadlock."""
+    await session.execute(
+        select(User.id)
+        .join(Firm, Firm.owner_id == User.id)
+        .where(Firm.id == firm_id)
+        .with_for_update(of=User, read=True, key_share=True)
+    )
+
+
+async def _resolve_query_condition(session: AsyncSession, query: str) -> ColumnElement[bool]:
+    """Return the condition of `query`, as a list of IDs if few firms match it.
+
+    PostgreSQL expects many matches, so it would test every firm in queue order to fill a page.
+    """
+    condition = _build_query_condition(query)
+    # A materialised CTE is planned without the limit, which would favour a sequential scan.
+    matches = select(Firm.id).where(condition).cte().prefix_with("MATERIALIZED")
+    firm_ids = (await session.scalars(select(matches).limit(MAX_RESOLVED_MATCH_COUNT + 1))).all()
+    return condition if len(firm_ids) > MAX_RESOLVED_MATCH_COUNT else Firm.id.in_(firm_ids)
 
 
 def _build_query_condition(query: str) -> ColumnElement[bool]:
@@ -89,7 +106,7 @@ def _build_query_condition(query: str) -> ColumnElement[bool]:
         func.to_tsvector(configuration, Firm.name).bool_op("@@")(
             func.plainto_tsquery(configuration, query)
         ),
-        Firm.licence_numbers.contains([normalise_licence_number(query)]),
+        _build_licence_condition(Firm, normalise_licence_number(query)),
     ]
     with suppress(ValueError):
         owner = aliased(User)
@@ -98,14 +115,20 @@ def _build_query_condition(query: str) -> ColumnElement[bool]:
     return or_(*conditions)
 
 
+def _build_licence_condition(
+    firm: type[Firm], licence_number: str | ColumnElement[str]
+) -> ColumnElement[bool]:
+    """Test whether `firm` has `licence_number`, with any separators."""
+    firm_keys = func.get_licence_keys(firm.licence_numbers, type_=ARRAY(Text))
+    return firm_keys.contains(func.get_licence_keys(array([licence_number])))
+
+
 def _select_duplicate_licence_numbers() -> ColumnElement[list[str]]:
     other_firm = aliased(Firm)
     licence_number = func.unnest(Firm.licence_numbers).column_valued()
     is_used_by_other_firm = (
         exists()
-        .where(
-            other_firm.id != Firm.id, other_firm.licence_numbers.contains(array([licence_number]))
-        )
+        .where(other_firm.id != Firm.id, _build_licence_condition(other_firm, licence_number))
         .correlate_except(other_firm)
     )
     duplicates = select(licence_number).where(is_used_by_other_firm)

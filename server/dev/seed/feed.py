@@ -29,7 +29,7 @@ async def seed_feed(session: AsyncSession, now: datetime) -> None:
     await notify_city(session, newest_requirement.id)
     for firm in firms_by_name.values():
         if firm.verification is not Verification.PENDING:
-            await _notify_owner(session, firm)
+            await notify_verification_result(session, firm, firm.updated_at)
 
     is_feed_notice = Notification.type == NotificationType.FEED
     is_old = Notification.created_at < now - MAX_UNREAD_AGE
@@ -60,14 +60,3 @@ async def _create_posts_and_comments(
 def _read_feed_rows() -> list[dict[str, str]]:
     with FEED_PATH.open(encoding="utf-8", newline="") as file:
         return list(csv.DictReader(file))
-
-
-async def _notify_owner(session: AsyncSession, firm: Firm) -> None:
-    await notify_verification_result(
-        session,
-        user_id=firm.owner_id,
-        firm_id=firm.id,
-        is_verified=firm.verified,
-        reject_reason=firm.reject_reason,
-        now=firm.updated_at,
-    )

@@ -7,6 +7,12 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
+# Licence numbers that differ only in their separators are one licence.
+GET_LICENCE_KEYS = """
+CREATE FUNCTION get_licence_keys(licence_numbers text[]) RETURNS text[] LANGUAGE sql IMMUTABLE
+RETURN string_to_array(translate(array_to_string(licence_numbers, ','), '-/', ''), ',')
+"""
+
 
 def upgrade() -> None:
     op.create_table(
@@ -126,10 +132,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", name=op.f("uq_firms_owner_id")),
     )
     op.create_index(op.f("ix_firms_city_id"), "firms", ["city_id"], unique=False)
+    op.execute(GET_LICENCE_KEYS)
     op.create_index(
-        op.f("ix_firms_licence_numbers"),
+        "ix_firms_licence_keys",
         "firms",
-        ["licence_numbers"],
+        [sa.literal_column("get_licence_keys(licence_numbers)")],
         unique=False,
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
@@ -221,13 +228,14 @@ def downgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(
-        op.f("ix_firms_licence_numbers"),
+        "ix_firms_licence_keys",
         table_name="firms",
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(op.f("ix_firms_city_id"), table_name="firms")
     op.drop_table("firms")
+    op.execute("DROP FUNCTION get_licence_keys")
     op.drop_table("users")
     op.drop_index(op.f("ix_rate_limit_usages_key_expires_at"), table_name="rate_limit_usages")
     op.drop_table("rate_limit_usages")

@@ -1,10 +1,16 @@
+import asyncio
 from functools import partial
 
 import pytest
+from sqlalchemy import text
 
 from tests.factories.accounts import create_member
 from tests.firms.profile_requests import edit_firm, get_own_firm
 from tests.verification.verification_requests import send_verification
+
+IS_BLOCKING_ANOTHER_SESSION = text(
+    "SELECT bool_or(pg_backend_pid() = ANY (pg_blocking_pids(pid))) FROM pg_locks WHERE NOT granted"
+)
 
 
 @pytest.fixture
@@ -53,6 +59,18 @@ async def test_decision_on_changed_firm_is_conflict(client, clock, applicant, su
     await edit_firm(client, applicant, licenceNumbers=["20B-999999"])
 
     assert (await submit_decision(applicant)).status_code == 409
+
+
+async def test_decision_during_account_deletion_is_not_found(session, applicant, submit_decision):
+    await session.refresh(applicant.user, with_for_update=True)
+    decision = asyncio.create_task(submit_decision(applicant))
+    while not (decision.done() or await session.scalar(IS_BLOCKING_ANOTHER_SESSION)):
+        continue
+
+    await session.delete(applicant.user)
+    await session.commit()
+
+    assert (await decision).status_code == 404
 
 
 async def test_decision_is_audited(client, operator, applicant, submit_decision):
