@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { clearOfflineCache } from '../cache/offlineCache';
 import ActionButton from '../components/ActionButton';
 import EmptyListView from '../components/EmptyListView';
-import ConnectionIllustration from '../components/illustrations/ConnectionIllustration';
+import CrashIllustration from '../components/illustrations/CrashIllustration';
 import { useServices } from '../hooks/useServices';
 import { createThemedStyles } from '../styles/theme';
 
@@ -22,7 +22,7 @@ export default function CrashScreen({ resetErrorBoundary }) {
   return (
     <View style={styles.screen}>
       <EmptyListView
-        illustration={<ConnectionIllustration />}
+        illustration={<CrashIllustration />}
         title={t('crash.title')}
         message={t('crash.message')}
       >

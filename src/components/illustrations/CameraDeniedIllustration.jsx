@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { artworkColors } from '../../styles/palettes';
 import IllustrationFrame from './IllustrationFrame';
 
-const { outline, white, brand } = artworkColors;
+const { outline, white, brand, highlight } = artworkColors;
 
 const PADLOCK = (
   <>
@@ -25,6 +25,8 @@ export default function CameraDeniedIllustration({
 }) {
   return (
     <IllustrationFrame {...props}>
+      {/* Keeps the charcoal sign visible on a dark canvas. */}
+      <Circle cx={149} cy={106} r={26} fill={highlight} stroke="none" />
       <Path
         d="M58 44h18l8-12h32l8 12h18a10 10 0 0 1 10 10v46a10 10 0 0 1-10 10H58a10 10 0 0 1-10-10V54a10 10 0 0 1 10-10z"
         fill={white}

@@ -9,6 +9,8 @@ const { white, brand } = artworkColors;
 export default function NoResultsIllustration(props) {
   return (
     <IllustrationFrame {...props}>
+      {/* Keeps the charcoal handle visible on a dark canvas. */}
+      <Path d="M140 106l16 16" stroke={highlight} strokeWidth={16} />
       <G transform="translate(52 32) rotate(-10)">
         <StripShapes />
       </G>

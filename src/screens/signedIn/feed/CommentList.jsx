@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
 import PaginatedList from '../../../components/PaginatedList';
+import QueryFallback from '../../../components/QueryFallback';
 import SectionHeader from '../../../components/SectionHeader';
 import SkeletonRows from '../../../components/SkeletonRows';
 import Typography from '../../../components/Typography';
@@ -59,7 +60,13 @@ export default function CommentList({
           onOpenMenu={onOpenMenu}
         />
       )}
-      skeleton={<SkeletonRows rowCount={SKELETON_ROW_COUNT} />}
+      fallback={
+        <QueryFallback
+          query={query}
+          skeleton={<SkeletonRows rowCount={SKELETON_ROW_COUNT} />}
+          isCompact
+        />
+      }
       empty={<NoCommentsCard />}
       {...listProps}
     />

@@ -3,10 +3,12 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import OfflineBar from '../../../components/OfflineBar';
 import PaginatedList from '../../../components/PaginatedList';
 import VerificationBanner from '../../../components/VerificationBanner';
 import { useFailureToast } from '../../../hooks/useFailureToast';
 import { useFeed } from '../../../hooks/useFeed';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenFirm } from '../../../hooks/useOpenFirm';
 import { sizes, spacing } from '../../../styles/tokens';
 import EmptyFeedView from './EmptyFeedView';
@@ -19,6 +21,7 @@ const SKELETON_CARD_COUNT = 4;
 export default function FeedList({ firm, tag, onOpenMenu, onShowAll }) {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const showFailureToast = useFailureToast();
   const openFirm = useOpenFirm();
   const listRef = useRef(null);
@@ -48,6 +51,7 @@ export default function FeedList({ firm, tag, onOpenMenu, onShowAll }) {
 
   return (
     <>
+      {!isOnline && <OfflineBar onRetry={refreshList} />}
       <PaginatedList
         ref={listRef}
         aria-label={t('title')}

@@ -6,11 +6,9 @@ import ActionButton from '../../../components/ActionButton';
 import CityLabel from '../../../components/CityLabel';
 import { MaxFontScaleContext } from '../../../components/MaxFontScaleContext';
 import Notice from '../../../components/Notice';
-import OfflineBar from '../../../components/OfflineBar';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import {
   maxFontScales,
   radius,
@@ -25,7 +23,6 @@ import TagFilter from './TagFilter';
 export default function FeedScreen({ navigation, route }) {
   const { t } = useTranslation('feed');
   const { firm } = useCurrentUser().data;
-  const isOnline = useIsOnline();
   const [menuPost, setMenuPost] = useState(null);
   const { tag = null, publishedPostId } = route.params ?? {};
 
@@ -44,7 +41,6 @@ export default function FeedScreen({ navigation, route }) {
         </ScreenHeader>
       }
     >
-      {!isOnline && <OfflineBar />}
       <View style={styles.listArea}>
         <FeedList
           // A new key opens the list afresh, at its top.

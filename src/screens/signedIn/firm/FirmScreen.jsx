@@ -16,6 +16,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFirm } from '../../../hooks/useFirm';
 import { spacing } from '../../../styles/tokens';
 import FirmBlockControl from './FirmBlockControl';
+import FirmSkeleton from './FirmSkeleton';
 import FirmSummary from './FirmSummary';
 
 export default function FirmScreen({ navigation, route }) {
@@ -42,7 +43,7 @@ export default function FirmScreen({ navigation, route }) {
       );
     }
     if (!firm) {
-      return <QueryFallback query={query} />;
+      return <QueryFallback query={query} skeleton={<FirmSkeleton />} />;
     }
     return (
       <FadeInView style={styles.content}>

@@ -12,6 +12,7 @@ import { useOwnCity } from '../../../hooks/useOwnCity';
 import { useCompanyStockists } from '../../../hooks/useStockists';
 import CompanyContacts from './CompanyContacts';
 import StockistList from './StockistList';
+import StockistSkeleton from './StockistSkeleton';
 
 /**
  * Route params: `companyId`, `medicineName`, and an optional `city` that
@@ -44,6 +45,13 @@ export default function CompanyContactScreen({ navigation, route }) {
                 caption={t('company.stockistsCaption')}
               />
             </>
+          }
+          fallback={
+            <QueryFallback
+              query={stockistsQuery}
+              skeleton={<StockistSkeleton />}
+              isCompact
+            />
           }
           empty={
             <ListItem

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import ActionButton from '../../../components/ActionButton';
 import FooterBar from '../../../components/FooterBar';
@@ -17,11 +17,12 @@ export default function BestMatchPanel({
 }) {
   const { t } = useTranslation('scan');
   const styles = useStyles();
+  const hasRoomForIcon = useWindowDimensions().fontScale <= 1;
 
   return (
     <FooterBar style={styles.panel}>
       <View style={styles.row}>
-        <IconTile icon="text-outline" />
+        {hasRoomForIcon && <IconTile icon="text-outline" />}
         <View accessible aria-live="polite" style={styles.match}>
           <Typography variant="caption" color="textSupporting">
             {t('bestMatch')}

@@ -5,6 +5,7 @@ import EmptyListView from '../../../components/EmptyListView';
 import IconTile from '../../../components/IconTile';
 import EmptyStockIllustration from '../../../components/illustrations/EmptyStockIllustration';
 import ListItem from '../../../components/ListItem';
+import { spacing } from '../../../styles/tokens';
 
 const STEPS = [
   { name: 'export', icon: 'document-text-outline' },
@@ -37,5 +38,5 @@ export default function ImportGuide({ maxFileMegabytes }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 0 },
+  heading: { flexGrow: 0, paddingTop: spacing.lg },
 });

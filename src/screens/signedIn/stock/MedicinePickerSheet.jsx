@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import ActionButton from '../../../components/ActionButton';
+import EmptyListView from '../../../components/EmptyListView';
+import IconTile from '../../../components/IconTile';
 import ModalSheet from '../../../components/ModalSheet';
 import QueryFallback from '../../../components/QueryFallback';
 import RadioOption from '../../../components/RadioOption';
@@ -11,9 +13,9 @@ import SectionHeader from '../../../components/SectionHeader';
 import TextButton from '../../../components/TextButton';
 import Typography from '../../../components/Typography';
 import { useMedicineSearch } from '../../../hooks/useMedicineSearch';
-import { spacing } from '../../../styles/tokens';
+import { sizes, spacing } from '../../../styles/tokens';
 import { formatRupees } from '../../../utils/formatRupees';
-import { describeMedicine } from './describeMedicine';
+import { describePack } from './describeMedicine';
 
 function EmptyPickerView({ search: { isActive, query } }) {
   const { t } = useTranslation('stock');
@@ -21,9 +23,13 @@ function EmptyPickerView({ search: { isActive, query } }) {
     return <QueryFallback query={query} />;
   }
   return (
-    <Typography color="textSupporting" align="center" style={styles.message}>
-      {t(isActive ? 'picker.noMatch' : 'picker.hint')}
-    </Typography>
+    <EmptyListView
+      illustration={
+        <IconTile icon="search-outline" size={sizes.tileLarge} isRound />
+      }
+      title={t(isActive ? 'search:empty.title' : 'picker.hintTitle')}
+      message={t(isActive ? 'search:empty.message' : 'picker.hint')}
+    />
   );
 }
 
@@ -63,7 +69,7 @@ export default function MedicinePickerSheet({
         )}
         <RadioOption
           label={medicine.name}
-          description={describeMedicine(medicine)}
+          description={`${describePack(medicine)}\n${medicine.company.name}`}
           trailing={
             <Typography variant="label">
               {formatRupees(medicine.mrpPaise)}
@@ -119,9 +125,9 @@ export default function MedicinePickerSheet({
 const styles = StyleSheet.create({
   searchBar: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   list: {
+    flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  message: { paddingVertical: spacing.xxxl },
 });
