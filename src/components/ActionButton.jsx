@@ -60,6 +60,7 @@ export default function ActionButton({
         variant="label"
         color={content}
         align="center"
+        numberOfLines={2}
         style={[styles.label, isLoading && styles.hidden]}
       >
         {label}

@@ -65,7 +65,10 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.chipOutline,
     borderRadius: radius.control,
   },
-  describedOption: { minHeight: DESCRIBED_OPTION_HEIGHT },
+  describedOption: {
+    minHeight: DESCRIBED_OPTION_HEIGHT,
+    paddingVertical: spacing.md,
+  },
   selectedOption: {
     borderColor: colors.brandStroke,
     backgroundColor: colors.brandTint,

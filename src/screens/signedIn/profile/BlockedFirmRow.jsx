@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ActionButton from '../../../components/ActionButton';
 import Avatar from '../../../components/Avatar';
 import ListItem from '../../../components/ListItem';
+import TextButton from '../../../components/TextButton';
 import { showToast } from '../../../components/ToastHost';
 import { useUnblockFirm } from '../../../hooks/useBlockedFirms';
 import { useFailureToast } from '../../../hooks/useFailureToast';
@@ -29,12 +29,10 @@ function BlockedFirmRow({ firm, isFirst, isLast }) {
       subtitle={t(`common:firmType.${firm.type}`)}
       leading={<Avatar name={firm.name} />}
       trailing={
-        <ActionButton
+        <TextButton
           label={t('blocked.unblock')}
           aria-label={t('blocked.unblockLabel', { name: firm.name })}
-          variant="tonal"
-          isCompact
-          isLoading={unblockMutation.isPending}
+          isDisabled={unblockMutation.isPending}
           onPress={unblockFirm}
         />
       }
