@@ -106,7 +106,7 @@ def _remove_brackets(match: re.Match[str]) -> str:
 @lru_cache(maxsize=SUFFIX_CACHE_SIZE)
 def _classify_tokens(tokens: tuple[Token, ...], form: str) -> _Suffix:
     kinds = [token.kind for token in tokens]
-    form_index = kinds.index(TokenKind.FORM) if form else len(tokens)
+    form_index = kinds.index(TokenKind.FORM) if TokenKind.FORM in kinds else len(tokens)
     return _Suffix(
         words=_get_words(tokens, form),
         words_after_form=frozenset(_get_words(tokens[form_index:], form)),

@@ -89,6 +89,10 @@ async def test_spelling_difference_needs_review(client, member, medicines, text)
     assert get_candidate_names(row) == ["Pantavel 40 Tablet"]
 
 
+async def test_bracket_inside_two_word_form_does_not_fail_preview(client, member):
+    assert (await preview_text(client, member, "CLOVEL MOUTH(MINT)WASH"))["status"] == "not_found"
+
+
 async def test_discontinued_medicine_is_not_matched(client, session, member):
     await create_medicine(session, "Lorvel 8 Tablet", active=False)
 
