@@ -24,12 +24,3 @@ def get_medicines_by_name(operator_client):
         return {medicine["name"]: medicine for medicine in response.json()["items"]}
 
     return request_medicines
-
-
-@pytest.fixture
-def search_names(operator_client):
-    async def request_names(query):
-        response = await operator_client.get("/medicines", params={"q": query})
-        return [medicine["name"] for medicine in response.json()["items"]]
-
-    return request_names
