@@ -42,7 +42,7 @@ export default function CopyNumberSheet({
 const useStyles = createThemedStyles(colors => ({
   number: {
     marginTop: spacing.lg,
-    padding: spacing.xl,
+    paddingVertical: spacing.xl,
     borderRadius: radius.control,
     backgroundColor: colors.brandTint,
   },

@@ -42,5 +42,11 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.card, ...shadows.bar },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+    ...shadows.bar,
+  },
 }));

@@ -47,5 +47,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.brandTint,
   },
   mrp: { flexShrink: 1 },
-  unitPrice: { alignItems: 'flex-end', gap: spacing.xs },
+  unitPrice: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.xs },
 }));
