@@ -33,6 +33,14 @@ def parse_business_number(text: str) -> str:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
+def format_phone_number(text: str) -> str:
+    """Return an E.164 number with its digits grouped, and any other `text` unchanged."""
+    number = _parse_indian_number(text) if text.startswith("+") else None
+    if number is None:
+        return text
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
 def _is_mobile(number: phonenumbers.PhoneNumber) -> bool:
     # Unlike `national_number`, this keeps surplus leading zeros, as the E.164 form does.
     digits = phonenumbers.national_significant_number(number)

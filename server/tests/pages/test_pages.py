@@ -8,6 +8,10 @@ async def test_page_names_operating_entity_from_settings(client, settings, path)
     assert settings.operating_entity in (await client.get(path)).text
 
 
+async def test_page_groups_digits_of_support_phone(client):
+    assert 'href="tel:+912024450000">+91 20 2445 0000<' in (await client.get("/terms")).text
+
+
 @pytest.mark.parametrize("path", ["/privacy", "/docs"])
 async def test_page_assets_come_from_this_server(client, path):
     page = await client.get(path)

@@ -60,6 +60,11 @@ body {
   font: 1rem/1.5 Lato, sans-serif;
   font-variant-ligatures: none;
   overflow-wrap: break-word;
+  text-wrap: pretty;
+}
+
+.phone {
+  white-space: nowrap;
 }
 
 header {

@@ -21,7 +21,7 @@
       <p>
         Dawakosh is run by {{ support.operating_entity }}. For help or a complaint, write to
         <a href="mailto:{{ support.email }}">{{ support.email }}</a> or call
-        <a href="tel:{{ support.phone }}">{{ support.phone }}</a>.
+        <a class="phone" href="tel:{{ support.phone }}">{{ support.phone | format_phone_number }}</a>.
       </p>
       <nav>
         <a href="terms">Terms of use</a>

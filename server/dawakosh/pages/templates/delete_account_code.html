@@ -3,7 +3,7 @@
 {% block title %}Enter the code{% endblock %}
 {% block content %}
 <p class="supporting">
-  We sent a 6-digit code by SMS to <strong>{{ form.phone }}</strong>.
+  We sent a 6-digit code by SMS to <strong class="phone">{{ form.phone | format_phone_number }}</strong>.
   <a href="delete-account">Change</a>
 </p>
 <div class="card">
