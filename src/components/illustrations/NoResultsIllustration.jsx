@@ -4,7 +4,7 @@ import { artworkColors } from '../../styles/palettes';
 import IllustrationFrame from './IllustrationFrame';
 import StripShapes from './StripShapes';
 
-const { white, brand } = artworkColors;
+const { white, brand, highlight } = artworkColors;
 
 export default function NoResultsIllustration(props) {
   return (

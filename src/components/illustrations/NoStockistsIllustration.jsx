@@ -4,7 +4,7 @@ import { artworkColors } from '../../styles/palettes';
 import IllustrationFrame from './IllustrationFrame';
 import ShopShapes from './ShopShapes';
 
-const { outline, white } = artworkColors;
+const { outline, white, highlight } = artworkColors;
 
 export default function NoStockistsIllustration(props) {
   return (
