@@ -4,6 +4,7 @@ import {
   createMember,
 } from '../../dev/testing/factories';
 import { openStockists } from '../support/directorySteps';
+import { openFeed } from '../support/feedSteps';
 import { expect, test } from '../support/fixtures';
 import { getButton, waitForHeading } from '../support/locators';
 
@@ -21,6 +22,16 @@ test('firm', async ({ app, page }) => {
   await releaseResponses();
   await waitForHeading(page, 'Parvati Drug House');
   await app.saveScreenshot('firm');
+});
+
+test('own firm', async ({ app, page }) => {
+  await openFeed(app, 'wholesaler');
+  await page
+    .getByRole('button', { name: /^Mula Valley Pharma/ })
+    .first()
+    .click();
+  await waitForHeading(page, 'Mula Valley Pharma');
+  await app.saveScreenshot('firm-own');
 });
 
 test('deleted firm', async ({ app, page }) => {

@@ -40,6 +40,17 @@ test('more than one page of substitutes', async ({ app, page }) => {
   await app.saveScreenshot('medicine-show-more');
 });
 
+test('inactive, with thousands of substitutes', async ({ app, page }) => {
+  const changes = { active: false, substituteCount: 4660 };
+  await page.route('**/api/medicines/*', async route => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), ...changes } });
+  });
+  await openMedicine(page, 'Paracip 500');
+  await waitForHeading(page, '4,660 substitutes');
+  await app.saveScreenshot('medicine-inactive');
+});
+
 test('incomplete composition', async ({ app, page }) => {
   await openMedicine(page, 'Glimvanta Trio');
   await expect(page.getByText('may be incomplete')).toBeVisible();

@@ -21,6 +21,10 @@ test('post detail', async ({ app, page }) => {
   await expect(getButton(page, 'Delete comment')).toBeVisible();
   await app.saveScreenshot('post');
 
+  await getButton(page, 'Comment options').first().click();
+  await app.saveScreenshot('post-comment-menu');
+  await getButton(page, 'Close').click();
+
   await getButton(page, 'Post options').click();
   await getButton(page, 'Delete post').click();
   await app.saveScreenshot('post-delete');

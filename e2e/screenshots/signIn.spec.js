@@ -43,7 +43,7 @@ test('account loading', async ({ app, page }) => {
   await app.holdResponses('GET /me');
   await app.open({ login: 'retailer' });
   await expect(page.getByRole('progressbar')).toBeVisible();
-  await app.saveScreenshot('account-loading');
+  await app.saveScreenshot('splash');
 });
 
 test('account load error', async ({ app, page }) => {

@@ -6,7 +6,6 @@ import { getButton, waitForHeading } from '../support/locators';
 
 const STOCK_REPORT = buildStockReport([
   ['PANTAVEL TAB 10S', 12],
-  ['ZOLPANER 40 TAB', 25],
   ['MOXAVEN 500 CAP', 30],
   [`${LONGEST_MEDICINE} XT`, 2],
   ['PANTAVEL DSR CAP', 8],
@@ -48,6 +47,10 @@ test('list, picker and offline', async ({ app, page }) => {
   await waitForHeading(page, 'Not in your stock list');
   await app.saveScreenshot('stock-no-match');
 
+  await page.getByRole('searchbox').fill(LONGEST_MEDICINE);
+  await expect(page.getByText(`${LONGEST_MEDICINE} Forte`)).toBeVisible();
+  await app.saveScreenshot('stock-longest-name');
+
   await page.getByRole('searchbox').clear();
   await getButton(page, 'Add medicine').click();
   await app.saveScreenshot('stock-picker');
@@ -59,6 +62,22 @@ test('list, picker and offline', async ({ app, page }) => {
     .first()
     .click();
   await app.saveScreenshot('stock-offline');
+});
+
+test('longest name in the list of a retailer', async ({ app, page }) => {
+  await openStockList(app, await createMember({ type: 'retailer' }));
+  await getButton(page, 'Add medicine').click();
+  await page.getByLabel('Search by medicine name').fill(LONGEST_MEDICINE);
+  await page.getByRole('radio', { name: LONGEST_MEDICINE }).click();
+  await app.saveScreenshot('stock-picker-longest-name');
+
+  await page.getByRole('button', { name: `Add ${LONGEST_MEDICINE}` }).click();
+  await waitForHeading(page, '1 medicine');
+  await app.saveScreenshot('stock-added');
+
+  await page.getByRole('button', { name: /^Remove/ }).click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await app.saveScreenshot('stock-removed');
 });
 
 test('failure, and the empty list of a pending firm', async ({ app, page }) => {
@@ -95,6 +114,14 @@ test('import', async ({ app, page }) => {
   await waitForHeading(page, 'Review import');
   await app.saveScreenshot('stock-review-check');
 
+  await getButton(page, 'Confirm: MOXAVEN 500 CAP').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('stock-review-one-candidate');
+
+  const confirmButton = getButton(page, `Confirm: ${LONGEST_MEDICINE} XT`);
+  await confirmButton.evaluate(button => button.scrollIntoView(false));
+  await app.saveScreenshot('stock-review-longest-name');
+
+  await confirmButton.click();
   await app.openTab('Matched');
   await app.saveScreenshot('stock-review-matched');
 
