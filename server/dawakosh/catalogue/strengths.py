@@ -18,9 +18,9 @@ UNIT_BY_SPELLING = {
     "%w/v": "% w/v",
     "%v/v": "% v/v",
 }
+MILLIGRAMS_BY_UNIT = {"mcg": Decimal("0.001"), "mg": Decimal(1), "g": Decimal(1000)}
 BASE_UNIT_CONVERSIONS = {
-    "mcg": (Decimal("0.001"), "mg"),
-    "g": (Decimal(1000), "mg"),
+    **{unit: (factor, "mg") for unit, factor in MILLIGRAMS_BY_UNIT.items()},
     "million IU": (Decimal(1_000_000), "IU"),
 }
 

@@ -20,6 +20,7 @@ from dawakosh.catalogue.name_parser import (
     TokenKind,
     parse_medicine_name,
 )
+from dawakosh.catalogue.strengths import MILLIGRAMS_BY_UNIT
 from dawakosh.search import weights
 from dawakosh.search.alignment import Alignment
 from dawakosh.search.models import SALT_KINDS, Entry
@@ -27,7 +28,6 @@ from dawakosh.search.query import Query
 from dawakosh.search.spelling import get_max_edit_count
 
 _COMMON_VARIANTS = frozenset({"plus", "forte", "junior", "gold", "cold", "trio", "advance"})
-_MILLIGRAMS_BY_UNIT = {"g": Decimal(1000), "mg": Decimal(1), "mcg": Decimal("0.001")}
 
 
 class Severity(IntEnum):
@@ -154,7 +154,7 @@ def _list_strengths(entry: Entry, name: ParsedName) -> tuple[Quantity, ...]:
 
 def _convert_to_milligrams(strength: Quantity) -> Decimal:
     """Return the value unchanged when its unit is absent or not a mass."""
-    return strength.value * _MILLIGRAMS_BY_UNIT.get(strength.unit, 1)
+    return strength.value * MILLIGRAMS_BY_UNIT.get(strength.unit, 1)
 
 
 def _get_form_penalty(spelling: str, query: Query, actual_form: str) -> Penalty:

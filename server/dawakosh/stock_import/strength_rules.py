@@ -4,14 +4,13 @@ from collections.abc import Sequence
 from decimal import Decimal
 
 from dawakosh.catalogue.name_parser import Quantity
+from dawakosh.catalogue.strengths import MILLIGRAMS_BY_UNIT
 from dawakosh.stock_import.candidates import INJECTED_FORMS, Candidate
 from dawakosh.stock_import.terms import NameTerms
 
 MAX_CONFUSABLE_STRENGTH_RATIO = 2
-MILLIGRAMS_PER_GRAM = Decimal(1000)
 BASE_QUANTITY_BY_UNIT = {
-    "mcg": Quantity(Decimal("0.001"), "mg"),
-    "g": Quantity(MILLIGRAMS_PER_GRAM, "mg"),
+    **{unit: Quantity(factor, "mg") for unit, factor in MILLIGRAMS_BY_UNIT.items()},
     "miu": Quantity(Decimal(1_000_000), "iu"),
 }
 
@@ -73,7 +72,7 @@ def _calculate_totals(candidate: Candidate) -> list[Quantity]:
     milligrams = sum((salt.value for salt in salts), Decimal(0))
     totals = [Quantity(milligrams, "mg")] if len(salts) > 1 else []
     if candidate.form in INJECTED_FORMS:
-        totals.append(Quantity(milligrams / MILLIGRAMS_PER_GRAM, "g"))
+        totals.append(Quantity(milligrams / MILLIGRAMS_BY_UNIT["g"], "g"))
     return totals
 
 
