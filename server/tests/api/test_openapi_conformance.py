@@ -2,7 +2,6 @@ import asyncio
 import json
 import subprocess
 import sys
-from pathlib import Path
 
 import pytest
 
@@ -11,7 +10,9 @@ from tests.factories.feed import create_post
 from tests.factories.stock import create_stockist
 
 SCHEMATHESIS_COMMAND = [
-    Path(sys.executable).with_name("schemathesis"),
+    sys.executable,
+    "-m",
+    "schemathesis.cli",
     "run",
     "openapi.json",
     "--seed=1",
