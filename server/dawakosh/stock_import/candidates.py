@@ -23,14 +23,14 @@ MIN_DESCRIPTIVE_WORD_LENGTH = 4
 
 @dataclass(eq=False)
 class Candidate:
-    id: UUID
+    id: str
     name: str
     form: str
     strength: str
     pack: str
     composition: str
     mrp_paise: int
-    company_id: UUID
+    company_id: str
     company_name: str
     active: bool
 
@@ -63,14 +63,14 @@ class Candidate:
     @cached_property
     def output(self) -> MedicineOutput:
         return MedicineOutput(
-            id=self.id,
+            id=UUID(self.id),
             name=self.name,
             form=self.form,
             strength=self.strength,
             pack=self.pack,
             composition=self.composition,
             mrp_paise=self.mrp_paise,
-            company=CompanySummaryOutput(id=self.company_id, name=self.company_name),
+            company=CompanySummaryOutput(id=UUID(self.company_id), name=self.company_name),
         )
 
     def _is_optional(self, word: str) -> bool:

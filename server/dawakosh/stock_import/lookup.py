@@ -4,7 +4,18 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BindParameter, Select, Text, any_, func, literal, select, true
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    Select,
+    TableValuedAlias,
+    Text,
+    any_,
+    func,
+    literal,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dawakosh.catalogue.models import Company, Medicine
@@ -14,17 +25,17 @@ from dawakosh.stock_import.models import ImportMapping
 
 CandidatesByKey = dict[str, list[Candidate]]
 
-# In the order of Candidate's fields.
+# In the order of Candidate's fields. IDs are text because few candidates need them as UUIDs.
 SELECT_CANDIDATES = (
     select(
-        Medicine.id,
+        Medicine.id.cast(Text),
         Medicine.name,
         Medicine.form,
         Medicine.strength,
         Medicine.pack,
         Medicine.composition,
         Medicine.mrp_paise,
-        Medicine.company_id,
+        Medicine.company_id.cast(Text),
         Company.name,
         Medicine.active,
     )
@@ -36,27 +47,23 @@ SELECT_CANDIDATES = (
 async def fetch_active_candidates(
     session: AsyncSession, brand_keys: Collection[str]
 ) -> CandidatesByKey:
-    statement = (
-        SELECT_CANDIDATES.add_columns(SearchEntry.brand_key)
-        .join(SearchEntry, SearchEntry.medicine_id == Medicine.id)
-        .where(SearchEntry.brand_key == any_(_bind_texts(brand_keys)))
-        .where(SearchEntry.kind == EntryKind.NAME)
+    key_table = _build_key_table(brand_keys)
+    statement = SELECT_CANDIDATES.join(SearchEntry, SearchEntry.medicine_id == Medicine.id).where(
+        SearchEntry.brand_key == key_table.c.key, SearchEntry.kind == EntryKind.NAME
     )
-    return await _group_candidates(session, statement)
+    return await _group_candidates(session, _select_per_key(key_table, statement))
 
 
 async def fetch_inactive_candidates(
     session: AsyncSession, brands: Collection[str]
 ) -> CandidatesByKey:
     """The search index omits inactive medicines, so this reads a range of the name index."""
-    brand_table = func.unnest(_bind_texts(brands)).table_valued("brand").render_derived()
-    brand = brand_table.c.brand
+    key_table = _build_key_table(brands)
+    brand = key_table.c.key
     # In byte order a space, a digit and a hyphen all precede "a", so the range ends with the word.
     starts_with_brand = (Medicine.name_lower >= brand) & (Medicine.name_lower < brand.concat("a"))
-    # A sorted lateral subquery runs once for each brand; a plain join would scan the catalogue.
-    medicines = SELECT_CANDIDATES.where(starts_with_brand, ~Medicine.active).lateral()
-    statement = select(medicines, brand).join_from(brand_table, medicines, true())
-    return await _group_candidates(session, statement)
+    statement = SELECT_CANDIDATES.where(starts_with_brand, ~Medicine.active)
+    return await _group_candidates(session, _select_per_key(key_table, statement))
 
 
 async def fetch_named_candidates(session: AsyncSession, names: Collection[str]) -> CandidatesByKey:
@@ -83,9 +90,22 @@ async def _group_candidates(
 ) -> CandidatesByKey:
     """Group the rows of `statement` by its last column, each group in rank order."""
     candidates: CandidatesByKey = {}
-    for *columns, key in await session.execute(statement):
+    connection = await session.connection()
+    for *columns, key in (await connection.execute(statement)).all():
         candidates.setdefault(key, []).append(Candidate(*columns))
     return candidates
+
+
+def _select_per_key(
+    key_table: TableValuedAlias, statement: Select[*tuple[Any, ...]]
+) -> Select[*tuple[Any, ...]]:
+    """A sorted lateral subquery runs once for each key; a plain join would scan the catalogue."""
+    medicines = statement.lateral()
+    return select(medicines, key_table.c.key).join_from(key_table, medicines, true())
+
+
+def _build_key_table(keys: Collection[str]) -> TableValuedAlias:
+    return func.unnest(_bind_texts(keys)).table_valued("key").render_derived()
 
 
 def _bind_texts(texts: Collection[str]) -> BindParameter[Sequence[str]]:

@@ -7,6 +7,7 @@ from collections.abc import Sequence
 
 from dawakosh.stock_import.candidates import Candidate, filter_candidates
 from dawakosh.stock_import.name_rules import do_forms_agree, do_words_agree, is_named_in_notes
+from dawakosh.stock_import.prefilter import can_words_agree
 from dawakosh.stock_import.reviews import Match, request_review, suggest_variants
 from dawakosh.stock_import.schemas import ReviewReason, RowStatus
 from dawakosh.stock_import.strength_rules import do_strengths_agree, is_strength_ambiguous
@@ -19,7 +20,7 @@ def match_row(row: NameTerms, brand_candidates: Sequence[Candidate]) -> Match:
 
     Discontinued medicines compete too: a row that names one must not fall to its active sibling.
     """
-    same_name = filter_candidates(row, brand_candidates, do_words_agree)
+    same_name = filter_candidates(row, brand_candidates, can_words_agree, do_words_agree)
     if not same_name:
         return suggest_variants(row, brand_candidates)
     same_form = filter_candidates(row, same_name, do_forms_agree)

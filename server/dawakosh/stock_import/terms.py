@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
-from typing import NamedTuple
+from string import ascii_lowercase
 
 from dawakosh.catalogue.name_parser import (
     ParsedName,
@@ -13,21 +13,12 @@ from dawakosh.catalogue.name_parser import (
     TokenKind,
     parse_medicine_name,
 )
-from dawakosh.search.keys import extract_brand
+from dawakosh.search.keys import MIN_BRAND_LENGTH, extract_brand
 from dawakosh.stock_import import vocabulary
 from dawakosh.stock_import.report import ItemDescription
 
 SUFFIX_CACHE_SIZE = 8192
 FORM_TOKEN_KINDS = (TokenKind.FORM, TokenKind.QUALIFIER)
-
-
-class _Suffix(NamedTuple):
-    """What follows the first word. Most names share theirs ("500mg Tablet") with many others."""
-
-    words: tuple[str, ...]
-    words_after_form: frozenset[str]
-    has_number_after_form: bool
-    form_words: frozenset[str]
 
 
 @dataclass(slots=True)
@@ -49,20 +40,23 @@ class NameTerms:
 
 
 def extract_name_terms(name: str) -> NameTerms:
-    text = vocabulary.BRACKETED_TERM_PATTERN.sub(_remove_brackets, name.lower())
-    parsed = parse_medicine_name(vocabulary.PHRASE_PATTERN.sub(_replace_phrase, text))
-    first_words = tuple([word for kind, word in parsed.tokens[:1] if kind is TokenKind.WORD])
-    suffix = _classify_tokens(parsed.tokens[len(first_words) :], parsed.form)
+    text = name.lower()
+    suffix = text.lstrip(ascii_lowercase)
+    brand = text.removesuffix(suffix)
+    # A shorter brand continues in the next word, and an accented one after its ASCII letters.
+    if len(brand) < MIN_BRAND_LENGTH or not suffix.isascii():
+        return _parse_terms(text)
+    terms = _parse_suffix_terms(suffix)
     return NameTerms(
-        brand=extract_brand(parsed),
-        words=first_words + suffix.words,
-        words_after_form=suffix.words_after_form,
-        strengths=parsed.strengths,
-        ends_with_bare_number=suffix.has_number_after_form and not parsed.strengths[-1].unit,
-        form=parsed.form,
-        form_words=suffix.form_words,
-        pack_sizes=parsed.pack_sizes,
-        notes=parsed.notes,
+        brand=brand,
+        words=(brand, *terms.words[1:]),
+        words_after_form=terms.words_after_form,
+        strengths=terms.strengths,
+        ends_with_bare_number=terms.ends_with_bare_number,
+        form=terms.form,
+        form_words=terms.form_words,
+        pack_sizes=terms.pack_sizes,
+        notes=terms.notes,
     )
 
 
@@ -104,14 +98,29 @@ def _remove_brackets(match: re.Match[str]) -> str:
 
 
 @lru_cache(maxsize=SUFFIX_CACHE_SIZE)
-def _classify_tokens(tokens: tuple[Token, ...], form: str) -> _Suffix:
+def _parse_suffix_terms(suffix: str) -> NameTerms:
+    """Most names share what follows their first word ("500mg Tablet") with many others."""
+    return _parse_terms(f"brand{suffix}")
+
+
+def _parse_terms(text: str) -> NameTerms:
+    text = vocabulary.BRACKETED_TERM_PATTERN.sub(_remove_brackets, text)
+    parsed = parse_medicine_name(vocabulary.PHRASE_PATTERN.sub(_replace_phrase, text))
+    first_words = tuple(word for kind, word in parsed.tokens[:1] if kind is TokenKind.WORD)
+    tokens = parsed.tokens[len(first_words) :]
     kinds = [token.kind for token in tokens]
     form_index = kinds.index(TokenKind.FORM) if TokenKind.FORM in kinds else len(tokens)
-    return _Suffix(
-        words=_get_words(tokens, form),
-        words_after_form=frozenset(_get_words(tokens[form_index:], form)),
-        has_number_after_form=TokenKind.NUMBER in kinds[form_index:],
-        form_words=frozenset(text for kind, text in tokens if kind in FORM_TOKEN_KINDS),
+    has_number_after_form = TokenKind.NUMBER in kinds[form_index:]
+    return NameTerms(
+        brand=extract_brand(parsed),
+        words=first_words + _get_words(tokens, parsed.form),
+        words_after_form=frozenset(_get_words(tokens[form_index:], parsed.form)),
+        strengths=parsed.strengths,
+        ends_with_bare_number=has_number_after_form and not parsed.strengths[-1].unit,
+        form=parsed.form,
+        form_words=frozenset(word for kind, word in tokens if kind in FORM_TOKEN_KINDS),
+        pack_sizes=parsed.pack_sizes,
+        notes=parsed.notes,
     )
 
 

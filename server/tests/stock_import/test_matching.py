@@ -1,30 +1,12 @@
-from uuid import uuid4
-
 import pytest
 from hypothesis import given, strategies
 
-from dawakosh.catalogue.dosage_forms import find_dosage_form
-from dawakosh.stock_import.candidates import Candidate
 from dawakosh.stock_import.matching import match_row
 from dawakosh.stock_import.report import ItemDescription
 from dawakosh.stock_import.terms import extract_row_terms
+from tests.stock_import.candidates import build_candidate
 
 CO_AMOXICLAV = "Amoxicillin 500 mg + Clavulanic Acid 125 mg"
-
-
-def build_candidate(name, *, composition="", pack="", company="Nilgiri Remedies", active=True):
-    return Candidate(
-        id=uuid4(),
-        name=name,
-        form=find_dosage_form(name),
-        strength="",
-        pack=pack,
-        composition=composition,
-        mrp_paise=5000,
-        company_id=uuid4(),
-        company_name=company,
-        active=active,
-    )
 
 
 def match_text(text, candidates, **cells):
