@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 
 import { createThemedStyles } from '../styles/theme';
-import { radius, sizes, spacing } from '../styles/tokens';
+import { fieldRowStyle, radius, sizes, spacing } from '../styles/tokens';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import Typography from './Typography';
@@ -40,11 +40,7 @@ export default function SelectField({
 
 const useStyles = createThemedStyles(colors => ({
   row: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    ...fieldRowStyle,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },

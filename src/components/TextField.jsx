@@ -4,8 +4,8 @@ import { TextInput, View } from 'react-native';
 import { createThemedStyles, useThemeColors } from '../styles/theme';
 import {
   baseInputStyle,
+  fieldRowStyle,
   maxFontScales,
-  sizes,
   spacing,
   textVariants,
 } from '../styles/tokens';
@@ -92,13 +92,7 @@ export default function TextField({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
+  row: fieldRowStyle,
   prefix: {
     paddingRight: spacing.md,
     borderRightWidth: 1,

@@ -87,3 +87,12 @@ export const baseInputStyle = {
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
+
+/** The content row of a FieldFrame. */
+export const fieldRowStyle = {
+  minHeight: sizes.control,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  paddingHorizontal: spacing.lg,
+};
