@@ -7,9 +7,12 @@ export const APP_API_URL = process.env.API_URL.replace(
 );
 
 const sendToServer = global.fetch;
+const releaseCallbacks = [];
 
 afterEach(() => {
   global.fetch = sendToServer;
+  // A held request keeps its timeout timer, which prevents the worker from exiting.
+  releaseCallbacks.splice(0).forEach(release => release());
 });
 
 function throwNetworkError() {
@@ -67,10 +70,11 @@ export function interceptRequests({ getIsOnline = () => true } = {}) {
     return () => rules.delete(rule);
   }
 
-  /** The server answers, but the app waits until the returned function is called. */
+  /** The server answers, but the app waits until the returned function is called or the test ends. */
   function holdResponses(pattern) {
     let release;
     const released = new Promise(resolve => (release = resolve));
+    releaseCallbacks.push(release);
     const removeRule = addRule(pattern, async request => {
       const response = await sendToServer(request);
       await Promise.race([released, waitForAbort(request.signal)]);
