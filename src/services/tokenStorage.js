@@ -4,13 +4,26 @@ import * as Keychain from 'react-native-keychain';
 const KEYCHAIN_ENTRY = { service: 'dawakosh.tokens' };
 const HAS_SIGNED_IN_KEY = 'hasSignedIn';
 
+/**
+ * The keychain entry is valid only while HAS_SIGNED_IN_KEY is set. A failing
+ * keychain therefore rejects only `loadTokens`, and blocks neither sign-out nor
+ * sign-in.
+ */
 export function createTokenStorage() {
   // iOS keeps keychain entries after an uninstall, but deletes this database.
   const installationStorage = createAsyncStorage('installation');
+  let lastTask = Promise.resolve();
+
+  // A sign-out can start while a refresh is saving its tokens.
+  function enqueueTask(task) {
+    lastTask = lastTask.then(task, task);
+    return lastTask;
+  }
 
   async function clearTokens() {
     await installationStorage.removeItem(HAS_SIGNED_IN_KEY);
-    await Keychain.resetGenericPassword(KEYCHAIN_ENTRY);
+    // If this fails, the next launch without a login tries again.
+    await Keychain.resetGenericPassword(KEYCHAIN_ENTRY).catch(() => {});
   }
 
   async function loadTokens() {
@@ -23,16 +36,24 @@ export function createTokenStorage() {
   }
 
   async function saveTokens(tokens) {
-    await Promise.all([
-      installationStorage.setItem(HAS_SIGNED_IN_KEY, 'true'),
-      Keychain.setGenericPassword('tokens', JSON.stringify(tokens), {
+    try {
+      await Keychain.setGenericPassword('tokens', JSON.stringify(tokens), {
         ...KEYCHAIN_ENTRY,
         // Background fetch reads the tokens while the phone is locked.
         accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
         storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
-      }),
-    ]);
+      });
+    } catch {
+      // The login continues in memory, and its next refresh writes again. Setting
+      // HAS_SIGNED_IN_KEY here could validate the entry of a previous account.
+      return;
+    }
+    await installationStorage.setItem(HAS_SIGNED_IN_KEY, 'true');
   }
 
-  return { loadTokens, saveTokens, clearTokens };
+  return {
+    loadTokens: () => enqueueTask(loadTokens),
+    saveTokens: tokens => enqueueTask(() => saveTokens(tokens)),
+    clearTokens: () => enqueueTask(clearTokens),
+  };
 }
