@@ -19,10 +19,19 @@ export function createFakeStorage(entries = {}) {
   };
 }
 
-/** The keychain, as JSON in `entries.tokens`. */
-export function createFakeTokenStorage(entries = {}) {
-  return {
-    loadTokens: async () => JSON.parse(entries.tokens ?? 'null'),
+/** The keychain, as JSON in `entries.tokens`. Reads fail while `isReadable` is false. */
+export function createFakeTokenStorage(
+  entries = {},
+  { isReadable = true } = {},
+) {
+  const tokenStorage = {
+    isReadable,
+    async loadTokens() {
+      if (!tokenStorage.isReadable) {
+        throw new Error('The keychain read failed: isReadable is false.');
+      }
+      return JSON.parse(entries.tokens ?? 'null');
+    },
     async saveTokens(tokens) {
       entries.tokens = JSON.stringify(tokens);
     },
@@ -30,4 +39,5 @@ export function createFakeTokenStorage(entries = {}) {
       delete entries.tokens;
     },
   };
+  return tokenStorage;
 }

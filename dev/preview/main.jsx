@@ -21,12 +21,12 @@ function chooseFile() {
 }
 
 // Browser tests set `fakeOptions` before the page loads, then use `fakeServices`.
-const { camera, hasTelephony = false } = window.fakeOptions ?? {};
+const { camera, hasTelephony = false, keychain } = window.fakeOptions ?? {};
 const services = createFakeServices({
   apiUrl: `${location.origin}/api`,
   // Each tab has its own sessionStorage, so two tabs can be different firms.
   storage: createFakeStorage(sessionStorage),
-  tokenStorage: createFakeTokenStorage(sessionStorage),
+  tokenStorage: createFakeTokenStorage(sessionStorage, keychain),
   dialer: createFakeDialer({ hasTelephony }),
   links: { ...createFakeLinks(), openUrl: async url => window.open(url) },
   documentPicker: createFakeDocumentPicker(chooseFile),

@@ -53,6 +53,20 @@ test('account load error', async ({ app, page }) => {
   await app.saveScreenshot('account-error');
 });
 
+test('keychain read error', async ({ app, page }) => {
+  await app.open({ login: 'retailer', keychain: { isReadable: false } });
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await app.saveScreenshot('account-restore-error');
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('That did not work')).toBeVisible();
+  await app.saveScreenshot('account-restore-error-retry');
+
+  await page.getByRole('button', { name: 'Sign in again' }).click();
+  await expect(page.getByText('Sign out?')).toBeVisible();
+  await app.saveScreenshot('account-restore-error-sign-out');
+});
+
 test('render error', async ({ app, page }) => {
   await app.stubResponses('GET /me', { body: { firm: { city: {} } } });
   await app.open({ login: 'retailer' });

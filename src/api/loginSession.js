@@ -12,10 +12,15 @@ export function createLoginSession({ tokenStorage, exchangeRefreshToken }) {
   let tokensPromise = null;
   let pendingRefresh = null;
 
-  /** @returns {Promise<Schema.TokensOutput | null>} */
+  /**
+   * Rejects when the keychain cannot be read, and reads it again on the next call.
+   * @returns {Promise<Schema.TokensOutput | null>}
+   */
   function getTokens() {
-    // An unreadable keychain entry leads to sign-in, which replaces it.
-    tokensPromise ??= tokenStorage.loadTokens().catch(() => null);
+    tokensPromise ??= tokenStorage.loadTokens().catch(error => {
+      tokensPromise = null;
+      throw error;
+    });
     return tokensPromise;
   }
 

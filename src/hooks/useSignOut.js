@@ -8,7 +8,8 @@ export function useSignOut() {
   const httpClient = useHttpClient();
 
   return useCallback(async () => {
-    const tokens = await httpClient.session.getTokens();
+    // Unreadable tokens cannot be revoked, and must not prevent the sign-out.
+    const tokens = await httpClient.session.getTokens().catch(() => null);
     await httpClient.session.end();
     if (tokens) {
       // If this fails, the discarded tokens expire on the server.

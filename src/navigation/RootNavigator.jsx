@@ -6,6 +6,7 @@ import { useSessionLifecycle } from '../hooks/useSessionLifecycle';
 import SplashScreen from '../screens/SplashScreen';
 import { selectSessionStatus } from '../store/sessionSlice';
 import { useIsDarkScheme, useThemeColors } from '../styles/theme';
+import RestoreErrorStack from './RestoreErrorStack';
 import SignedInStack from './SignedInStack';
 import SignedOutStack from './SignedOutStack';
 
@@ -25,6 +26,14 @@ export default function RootNavigator() {
 
   if (sessionStatus === 'restoring') {
     return <SplashScreen />;
+  }
+  // Without a QueryProvider, so the offline cache is neither read nor written.
+  if (sessionStatus === 'restoreFailed') {
+    return (
+      <NavigationContainer theme={theme}>
+        <RestoreErrorStack />
+      </NavigationContainer>
+    );
   }
   // The key gives each login its own cache and navigation history.
   return (

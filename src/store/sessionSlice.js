@@ -11,6 +11,9 @@ const sessionSlice = createSlice({
     signedOut(state) {
       state.status = 'signedOut';
     },
+    restoreFailed(state) {
+      state.status = 'restoreFailed';
+    },
   },
   extraReducers: builder => {
     builder.addCase(REMEMBER_REHYDRATED, state => {
@@ -23,7 +26,7 @@ const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut } = sessionSlice.actions;
+export const { signedIn, signedOut, restoreFailed } = sessionSlice.actions;
 export const { selectSessionStatus, selectIsRehydrated } =
   sessionSlice.selectors;
 export default sessionSlice.reducer;
