@@ -6,12 +6,14 @@ from sqlalchemy.orm import joinedload
 from dawakosh.catalogue.models import Company, Medicine
 from dawakosh.core.errors import NotFoundError
 
+MEDICINE_NOT_FOUND_MESSAGE = "This medicine is not in the catalogue."
+
 
 async def get_medicine(session: AsyncSession, medicine_id: UUID) -> Medicine:
     """Return an active or inactive medicine with its company."""
     medicine = await session.get(Medicine, medicine_id, options=[joinedload(Medicine.company)])
     if medicine is None:
-        raise NotFoundError("This medicine is not in the catalogue.")
+        raise NotFoundError(MEDICINE_NOT_FOUND_MESSAGE)
     return medicine
 
 

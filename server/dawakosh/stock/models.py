@@ -1,8 +1,7 @@
 """Stock tables. They copy a few columns of firms and medicines, so that each list is one index
-range; the triggers of migration 0004 keep the copies current.
+range; the triggers of migrations 0004 and 0008 keep the copies current.
 
-`city_id` is the city whose stockist lists show the firm. It is null unless the firm is a verified
-wholesaler or distributor.
+`city_id` is the firm's city, or null unless the firm is a wholesaler or distributor.
 """
 
 from datetime import datetime
@@ -22,6 +21,8 @@ class StockList(Base):
         ForeignKey("firms.id", ondelete="CASCADE"), primary_key=True
     )
     city_id: Mapped[UUID | None] = mapped_column(index=True)
+    # Not copied to the listings, so that an operator's decision updates one row.
+    is_firm_verified: Mapped[bool]
     listing_count: Mapped[int]
     # No listing is older than this, so confirming a list of any length updates one row.
     confirmed_at: Mapped[datetime | None]

@@ -23,7 +23,7 @@ from sqlalchemy.orm import joinedload
 from dawakosh.catalogue.models import Medicine
 from dawakosh.core.errors import InvalidInputError, UnauthorizedError
 from dawakosh.core.pagination import PageRequest, fetch_page
-from dawakosh.firms.models import Firm
+from dawakosh.firms.models import Firm, Verification
 from dawakosh.stock.models import StockList, StockListing
 from dawakosh.stock.queries import build_updated_at
 from dawakosh.stock.schemas import ListingOutput, StockListOutput
@@ -112,7 +112,7 @@ async def confirm_listings(session: AsyncSession, firm_id: UUID, now: datetime) 
 async def _begin_list_update(session: AsyncSession, firm_id: UUID, now: datetime) -> StockList:
     """Lock the firm, against other list updates and changes of its city, type or verification."""
     result = await session.execute(
-        select(func.get_stockist_city_id(Firm.type, Firm.verification, Firm.city_id))
+        select(func.get_stockist_city_id(Firm.type, Firm.city_id), Firm.verification)
         .where(Firm.id == firm_id)
         .with_for_update(key_share=True)
     )
@@ -121,7 +121,13 @@ async def _begin_list_update(session: AsyncSession, firm_id: UUID, now: datetime
         raise UnauthorizedError
     stock_list = await session.get(StockList, firm_id, populate_existing=True)
     if stock_list is None:
-        stock_list = StockList(firm_id=firm_id, city_id=firm_row[0], listing_count=0)
+        city_id, verification = firm_row
+        stock_list = StockList(
+            firm_id=firm_id,
+            city_id=city_id,
+            is_firm_verified=verification is Verification.VERIFIED,
+            listing_count=0,
+        )
         session.add(stock_list)
     stock_list.updated_at = now
     return stock_list

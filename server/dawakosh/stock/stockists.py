@@ -8,12 +8,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from dawakosh.catalogue.models import Medicine
-from dawakosh.catalogue.service import get_company
+from dawakosh.catalogue.service import MEDICINE_NOT_FOUND_MESSAGE, get_company
 from dawakosh.core.errors import NotFoundError
 from dawakosh.core.pagination import PageRequest, fetch_page
 from dawakosh.core.schemas import Page
 from dawakosh.stock.models import StockedCompany, StockList, StockListing
-from dawakosh.stock.queries import StockSource, build_stockist_count, build_updated_at
+from dawakosh.stock.queries import (
+    StockSource,
+    build_stockist_count,
+    build_updated_at,
+    build_visible_list_condition,
+)
 from dawakosh.stock.schemas import MedicineStockistsOutput, StockistFirmOutput, StockistOutput
 
 
@@ -24,7 +29,7 @@ async def list_medicine_stockists(
         select(build_stockist_count(city_id)).where(Medicine.id == medicine_id)
     )
     if total_count is None:
-        raise NotFoundError("This medicine is not in the catalogue.")
+        raise NotFoundError(MEDICINE_NOT_FOUND_MESSAGE)
     page = await _list_stockists(
         session, StockListing, StockListing.medicine_id == medicine_id, city_id, page_request
     )
@@ -53,7 +58,7 @@ async def _list_stockists(
         select(StockList, updated_at)
         .join(source)
         # Filtering both tables by city keeps either side of the join within one index range.
-        .where(condition, source.city_id == city_id, StockList.city_id == city_id)
+        .where(condition, source.city_id == city_id, build_visible_list_condition(city_id))
         # A join would load the firm of every stockist before the sort, not only of this page.
         .options(selectinload(StockList.firm)),
         page_request,

@@ -10,8 +10,11 @@ from dawakosh.catalogue.schemas import MedicineOutput
 from dawakosh.core.pagination import PageRequest, fetch_page
 from dawakosh.core.schemas import Page
 from dawakosh.firms.models import Firm
-from dawakosh.stock.models import StockList
-from dawakosh.stock.queries import build_stocked_condition, build_stockist_count
+from dawakosh.stock.queries import (
+    build_stocked_condition,
+    build_stockist_count,
+    build_visible_list_condition,
+)
 from dawakosh.substitutes.schemas import (
     FormGroup,
     MedicineDetailOutput,
@@ -64,7 +67,7 @@ async def list_substitutes(
     )
     if stocked_city_id is not None:
         # Evaluated once: a city without stockists then needs no probe for each substitute.
-        has_stockists = exists().where(StockList.city_id == stocked_city_id)
+        has_stockists = exists().where(build_visible_list_condition(stocked_city_id))
         is_stocked = build_stocked_condition(candidate.c.id, stocked_city_id)
         statement = statement.where(has_stockists, is_stocked)
     return await fetch_page(

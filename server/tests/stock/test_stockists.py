@@ -177,12 +177,28 @@ async def test_unknown_id_is_not_found(client, member, resource):
 
 
 async def test_total_count_covers_all_visible_stockists_in_city(session, medicine, fetch_page):
-    for firm_columns in ({}, {}, {"city": "Nashik"}, {"type": "retailer"}):
+    for firm_columns in (
+        {},
+        {},
+        {"city": "Nashik"},
+        {"type": "retailer"},
+        {"verification": "pending"},
+    ):
         await create_stockist(session, medicine, **firm_columns)
 
     page = await fetch_page(f"/medicines/{medicine.id}/stockists", limit=1)
 
     assert page["totalCount"] == 2
+
+
+async def test_total_count_omits_revoked_stockist(session, medicine, fetch_page):
+    stockist = await create_stockist(session, medicine)
+
+    stockist.firm.verification = Verification.REJECTED
+    stockist.firm.reject_reason = "Expired"
+    await session.commit()
+
+    assert (await fetch_page(f"/medicines/{medicine.id}/stockists"))["totalCount"] == 0
 
 
 async def test_company_stockist_appears_once_with_newest_listing(

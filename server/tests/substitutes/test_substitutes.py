@@ -140,6 +140,17 @@ async def test_stocked_in_filters_and_counts_by_that_city(session, get_substitut
     assert [(item["name"], item["stockistCount"]) for item in page["items"]] == [("Zolpanor 40", 1)]
 
 
+async def test_stocked_in_omits_stock_of_unverified_firm(session, get_substitutes):
+    medicine = await create_medicine(session)
+    stockist = await create_stockist(session, medicine)
+    substitute = await create_medicine(session, "Zolpanor 40")
+    await create_stockist(session, substitute, verification="pending")
+
+    page = await get_substitutes(medicine, stockedIn=str(stockist.firm.city_id))
+
+    assert page["items"] == []
+
+
 async def test_user_without_firm_gets_zero_stockist_count(client, session):
     medicine = await create_medicine(session)
     await create_stockist(session, await create_medicine(session))
