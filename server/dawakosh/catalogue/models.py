@@ -47,6 +47,7 @@ class Medicine(Base):
             postgresql_include=["form_key"],
             postgresql_where=text("active AND composition_key IS NOT NULL"),
         ),
+        Index("ix_medicines_inactive_names", "name_lower", postgresql_where=text("NOT active")),
         Index(None, "rank", postgresql_where=text(f"rank < {MAX_RANK}")),
     )
 

@@ -40,6 +40,16 @@ def extract_brand(name: ParsedName) -> str:
     return "".join([token.text for token in name.tokens[: count_brand_tokens(name)]])
 
 
+def extract_name_prefix(name: ParsedName) -> str:
+    """Join the leading words, and the number that follows them: "telmah40"."""
+    prefix = ""
+    for kind, text in name.tokens:
+        if kind is not TokenKind.WORD:
+            return prefix + text if kind is TokenKind.NUMBER else prefix
+        prefix += text
+    return prefix
+
+
 def build_lookup_variants(word: str) -> set[str]:
     """Return the deletion variants under which brands similar to `word` are stored."""
     variants = _build_deletion_variants(word, _TWO_EDIT_WINDOW, deletion_count=2)

@@ -1,6 +1,6 @@
 """Loads the candidates of many stock rows with one statement."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -42,23 +42,36 @@ SELECT_CANDIDATES = (
     .join_from(Medicine, Company)
     .order_by(Medicine.rank, Medicine.id)
 )
+SELECT_INDEXED_CANDIDATES = SELECT_CANDIDATES.join(
+    SearchEntry, SearchEntry.medicine_id == Medicine.id
+).where(SearchEntry.kind == EntryKind.NAME)
+
+
+async def fetch_prefixed_candidates(
+    session: AsyncSession, brand_key_by_prefix: Mapping[str, str]
+) -> CandidatesByKey:
+    """For each prefix of a search key, load the active medicines of its brand that have it."""
+    key_table = _build_key_table(key=brand_key_by_prefix, brand_key=brand_key_by_prefix.values())
+    statement = SELECT_INDEXED_CANDIDATES.where(
+        SearchEntry.brand_key == key_table.c.brand_key,
+        func.starts_with(SearchEntry.search_key, key_table.c.key),
+    )
+    return await _group_candidates(session, _select_per_key(key_table, statement))
 
 
 async def fetch_active_candidates(
     session: AsyncSession, brand_keys: Collection[str]
 ) -> CandidatesByKey:
-    key_table = _build_key_table(brand_keys)
-    statement = SELECT_CANDIDATES.join(SearchEntry, SearchEntry.medicine_id == Medicine.id).where(
-        SearchEntry.brand_key == key_table.c.key, SearchEntry.kind == EntryKind.NAME
-    )
+    key_table = _build_key_table(key=brand_keys)
+    statement = SELECT_INDEXED_CANDIDATES.where(SearchEntry.brand_key == key_table.c.key)
     return await _group_candidates(session, _select_per_key(key_table, statement))
 
 
 async def fetch_inactive_candidates(
     session: AsyncSession, brands: Collection[str]
 ) -> CandidatesByKey:
-    """The search index omits inactive medicines, so this reads a range of the name index."""
-    key_table = _build_key_table(brands)
+    """The search index omits inactive medicines, so this reads a range of their names."""
+    key_table = _build_key_table(key=brands)
     brand = key_table.c.key
     # In byte order a space, a digit and a hyphen all precede "a", so the range ends with the word.
     starts_with_brand = (Medicine.name_lower >= brand) & (Medicine.name_lower < brand.concat("a"))
@@ -104,8 +117,9 @@ def _select_per_key(
     return select(medicines, key_table.c.key).join_from(key_table, medicines, true())
 
 
-def _build_key_table(keys: Collection[str]) -> TableValuedAlias:
-    return func.unnest(_bind_texts(keys)).table_valued("key").render_derived()
+def _build_key_table(**columns: Collection[str]) -> TableValuedAlias:
+    arrays = map(_bind_texts, columns.values())
+    return func.unnest(*arrays).table_valued(*columns).render_derived()
 
 
 def _bind_texts(texts: Collection[str]) -> BindParameter[Sequence[str]]:

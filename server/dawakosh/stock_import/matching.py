@@ -12,7 +12,12 @@ from dawakosh.stock_import.reviews import Match, request_review, suggest_variant
 from dawakosh.stock_import.schemas import ReviewReason, RowStatus
 from dawakosh.stock_import.strength_rules import do_strengths_agree, is_strength_ambiguous
 from dawakosh.stock_import.terms import NameTerms
-from dawakosh.stock_import.tie_breaks import break_ties, has_same_company, merge_packs
+from dawakosh.stock_import.tie_breaks import (
+    break_ties,
+    has_identical_name,
+    has_same_company,
+    merge_packs,
+)
 
 
 def match_row(row: NameTerms, brand_candidates: Sequence[Candidate]) -> Match:
@@ -37,6 +42,22 @@ def match_row(row: NameTerms, brand_candidates: Sequence[Candidate]) -> Match:
         return Match(RowStatus.MATCHED, medicine=finalists[0].output)
     choices = finalists if any(finalist.active for finalist in finalists) else compatible
     return request_review(row, choices, _get_choice_reason(row, choices))
+
+
+def match_identical_name(row: NameTerms, candidates: Sequence[Candidate]) -> Match | None:
+    """Match `row` to the one medicine whose name it repeats, or return None.
+
+    An identical name wins the tie-breaks, so `candidates` can omit the rest of the brand.
+    """
+    if row.notes:  # A note may name another variant.
+        return None
+    rules = (can_words_agree, has_identical_name, _has_stated_company)
+    match = match_row(row, filter_candidates(row, candidates, *rules))
+    return match if match.status is RowStatus.MATCHED else None
+
+
+def _has_stated_company(row: NameTerms, candidate: Candidate) -> bool:
+    return not (row.company_word or row.heading_word) or has_same_company(row, candidate)
 
 
 def _drop_superseded(candidates: Sequence[Candidate]) -> Sequence[Candidate]:

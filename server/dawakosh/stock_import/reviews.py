@@ -1,9 +1,9 @@
 """Selects the candidates that a review offers."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from typing import NamedTuple
 
-from rapidfuzz import fuzz
+from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
 
 from dawakosh.catalogue.schemas import MedicineOutput
@@ -26,6 +26,7 @@ CHOICE_REASONS = (ReviewReason.STRENGTH_MISSING, ReviewReason.SEVERAL_MATCHES)
 MIN_VARIANT_SIMILARITY = 55
 # Nearly every shorter word is one letter away from some brand or variant.
 MIN_MISSPELLED_WORD_LENGTH = 5
+MAX_EDIT_COUNT = 2
 VOWEL_DELETIONS = str.maketrans("", "", "aeiouy")
 
 
@@ -76,9 +77,17 @@ def is_misspelling(word: str, other: str) -> bool:
     """Allow one edit, or two in the vowels of a long word: "MOXAVEN" for "Moxavane"."""
     length = max(len(word), len(other))
     edit_count = OSA.distance(word, other)
-    if edit_count == 2 and length >= MIN_DISTINCTIVE_BRAND_LENGTH:
+    if edit_count == MAX_EDIT_COUNT and length >= MIN_DISTINCTIVE_BRAND_LENGTH:
         return word.translate(VOWEL_DELETIONS) == other.translate(VOWEL_DELETIONS)
     return edit_count == 1 and length >= MIN_MISSPELLED_WORD_LENGTH
+
+
+def filter_misspellings(word: str, others: Collection[str]) -> list[str]:
+    """Apply `is_misspelling` to `others`, after RapidFuzz has discarded most in compiled code."""
+    nearest = process.extract(
+        word, others, scorer=OSA.distance, score_cutoff=MAX_EDIT_COUNT, limit=None
+    )
+    return [other for other, _, _ in nearest if is_misspelling(word, other)]
 
 
 def _has_possible_company(row: NameTerms, candidate: Candidate) -> bool:

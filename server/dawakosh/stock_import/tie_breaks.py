@@ -14,7 +14,7 @@ def break_ties(row: NameTerms, candidates: Sequence[Candidate]) -> Sequence[Cand
         return candidates
     for rule in (_has_same_form, _has_stated_details):
         candidates = _prefer_candidates(row, candidates, rule)
-    closest = _prefer_candidates(row, candidates, _has_identical_name)
+    closest = _prefer_candidates(row, candidates, has_identical_name)
     if _can_exact_name_win(row, closest):
         closest = _prefer_candidates(row, closest, _has_exact_name)
     same_company = filter_candidates(row, candidates, has_same_company)
@@ -41,6 +41,12 @@ def merge_packs(row: NameTerms, candidates: Sequence[Candidate]) -> list[Candida
 def has_same_company(row: NameTerms, candidate: Candidate) -> bool:
     stated_words = {row.company_word, row.heading_word, *row.notes, *row.words[1:]}
     return bool(candidate.company_word) and candidate.company_word in stated_words
+
+
+def has_identical_name(row: NameTerms, candidate: Candidate) -> bool:
+    terms = candidate.terms
+    is_same_form = row.form == terms.form and get_details(row) == get_details(terms)
+    return is_same_form and _has_exact_name(row, candidate)
 
 
 def _prefer_candidates(
@@ -77,12 +83,6 @@ def _has_exact_name(row: NameTerms, candidate: Candidate) -> bool:
         and set(terms.pack_sizes).issubset(row.pack_sizes)
         and are_strengths_exact(row, candidate)
     )
-
-
-def _has_identical_name(row: NameTerms, candidate: Candidate) -> bool:
-    terms = candidate.terms
-    is_same_form = row.form == terms.form and get_details(row) == get_details(terms)
-    return is_same_form and _has_exact_name(row, candidate)
 
 
 def _has_stated_pack(row: NameTerms, candidate: Candidate) -> bool:
