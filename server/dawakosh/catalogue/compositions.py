@@ -36,6 +36,9 @@ SALT_SYNONYMS = {
     "tazobactum": "tazobactam",
     "torsemide": "torasemide",
 }
+# Conventional, lipid and albumin-bound formulations of these have different doses, and catalogues
+# give them all one salt name. A name that states the formulation folds to another key.
+FORMULATION_DEPENDENT_SALTS = frozenset({"amphotericinb", "doxorubicin", "paclitaxel"})
 PHARMACOPOEIA_SUFFIX = re.compile(r"\s(?:i\.?p|b\.?p|u\.?s\.?p)\.?$")
 WORD_SEPARATOR = re.compile(rf"[\s{re.escape(string.punctuation)}]+")
 PLUS_OUTSIDE_BRACKETS = re.compile(r"\+(?![^()]*\))")
@@ -113,6 +116,8 @@ def derive_composition_key(medicine_name: str, composition: Composition) -> str 
     if composition.key is None or len(composition.key.encode()) > MAX_KEY_BYTES:
         return None
     salt_count = len(composition.salt_names)
+    if salt_count == 1 and composition.key.partition(":")[0] in FORMULATION_DEPENDENT_SALTS:
+        return None
     # Counting digit runs is much cheaper, and settles most names.
     has_unlisted_salt = (
         len(DIGIT_RUN.findall(medicine_name)) > salt_count

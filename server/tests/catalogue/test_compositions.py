@@ -142,3 +142,14 @@ def test_display_text_parses_to_same_composition(salts):
 @given(st.text() | st.text(alphabet="ab 015.,/%()+mgl"))
 def test_arbitrary_text_has_key_only_with_a_digit(text):
     assert parse_composition(text).key is None or any(map(str.isdigit, text))
+
+
+@pytest.mark.parametrize("salt", ["Amphotericin B", "Amphotericin-B IP", "Paclitaxel"])
+def test_unstated_formulation_has_no_key(salt):
+    assert derive_composition_key("Amphovel", parse_composition(f"{salt} 50 mg")) is None
+
+
+def test_stated_formulation_has_key():
+    composition = parse_composition("Amphotericin B (Liposomal) 50 mg")
+
+    assert derive_composition_key("Amphovel", composition) == "amphotericinbliposomal:50mg"
