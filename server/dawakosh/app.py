@@ -1,6 +1,5 @@
 """The application factory, which the production, development and test entry points share."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -14,6 +13,7 @@ from dawakosh.core.database import create_database_engine, create_session_factor
 from dawakosh.core.dependencies import AppContext
 from dawakosh.core.error_handlers import register_error_handlers
 from dawakosh.core.error_responses import declare_errors
+from dawakosh.core.garbage_collection import raise_collection_threshold
 from dawakosh.core.request_guards import (
     DEFAULT_MAX_BODY_BYTES,
     BodyLimitErrorMiddleware,
@@ -26,12 +26,10 @@ from dawakosh.routers import ROUTERS
 
 # Higher levels barely shrink JSON further, and compression runs on the event loop.
 GZIP_LEVEL = 4
-# At Python's default of 700, a file import triggers full collections that block the event loop.
-GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_app(settings: ApiSettings, services: Services) -> FastAPI:
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    raise_collection_threshold()
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
 
     @asynccontextmanager

@@ -1,4 +1,3 @@
-import gc
 import sys
 from pathlib import Path
 from typing import Annotated
@@ -11,10 +10,8 @@ from dawakosh.catalogue_maintenance.file_parser import CATALOGUE_LIMITS
 from dawakosh.catalogue_maintenance.importer import ImportProgress, import_catalogue_file
 from dawakosh.catalogue_maintenance.schemas import CatalogueImportOutput
 from dawakosh.core.commands import run_in_transaction
+from dawakosh.core.garbage_collection import raise_collection_threshold
 from dawakosh.core.services import get_system_time
-
-# At the default of 700 allocations, garbage collection takes a tenth of a large import.
-GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 
 def import_catalogue(
@@ -34,7 +31,7 @@ def import_catalogue(
     An absent or empty optional cell keeps the stored value.
     Invalid rows are skipped and listed. The exit code is 1 if no row is valid.
     """
-    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    raise_collection_threshold()
     with file.open("rb") as stream:
         # One byte over the limit is enough for the importer to refuse the file.
         content = stream.read(CATALOGUE_LIMITS.max_bytes + 1)
