@@ -1,6 +1,6 @@
 """Loads the candidates of many stock rows with one statement."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -19,6 +19,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dawakosh.catalogue.models import Company, Medicine
+from dawakosh.search.keys import fold_ocr_confusions
 from dawakosh.search.models import EntryKind, SearchEntry
 from dawakosh.stock_import.candidates import Candidate
 from dawakosh.stock_import.models import ImportMapping
@@ -48,13 +49,16 @@ SELECT_INDEXED_CANDIDATES = SELECT_CANDIDATES.join(
 
 
 async def fetch_prefixed_candidates(
-    session: AsyncSession, brand_key_by_prefix: Mapping[str, str]
+    session: AsyncSession, prefixes_and_brands: Collection[tuple[str, str]]
 ) -> CandidatesByKey:
-    """For each prefix of a search key, load the active medicines of its brand that have it."""
-    key_table = _build_key_table(key=brand_key_by_prefix, brand_key=brand_key_by_prefix.values())
+    """Load, by prefix, the active medicines of its brand whose name has that prefix."""
+    key_table = _build_key_table(
+        key=[prefix for prefix, _ in prefixes_and_brands],
+        brand_key=[fold_ocr_confusions(brand) for _, brand in prefixes_and_brands],
+    )
     statement = SELECT_INDEXED_CANDIDATES.where(
         SearchEntry.brand_key == key_table.c.brand_key,
-        func.starts_with(SearchEntry.search_key, key_table.c.key),
+        func.starts_with(SearchEntry.spelling, key_table.c.key),
     )
     return await _group_candidates(session, _select_per_key(key_table, statement))
 

@@ -14,9 +14,11 @@ from dawakosh.stock_import.strength_rules import do_strengths_agree, is_strength
 from dawakosh.stock_import.terms import NameTerms
 from dawakosh.stock_import.tie_breaks import (
     break_ties,
-    has_identical_name,
+    does_row_repeat_name,
     has_same_company,
+    has_stated_pack,
     merge_packs,
+    prefer_candidates,
 )
 
 
@@ -38,26 +40,24 @@ def match_row(row: NameTerms, brand_candidates: Sequence[Candidate]) -> Match:
         return request_review(row, [*noted, *compatible], ReviewReason.SEVERAL_MATCHES)
 
     finalists = merge_packs(row, break_ties(row, compatible))
-    if len(finalists) == 1 and _is_certain(row, finalists[0]):
-        return Match(RowStatus.MATCHED, medicine=finalists[0].output)
+    closest = prefer_candidates(row, finalists, does_row_repeat_name)
+    if len(closest) == 1 and _is_certain(row, closest[0]):
+        return Match(RowStatus.MATCHED, medicine=closest[0].output)
     choices = finalists if any(finalist.active for finalist in finalists) else compatible
     return request_review(row, choices, _get_choice_reason(row, choices))
 
 
-def match_identical_name(row: NameTerms, candidates: Sequence[Candidate]) -> Match | None:
-    """Match `row` to the one medicine whose name it repeats, or return None.
+def match_repeated_name(row: NameTerms, candidates: Sequence[Candidate]) -> Match | None:
+    """Return the automatic match of `match_row` if `row` repeats a name, and otherwise None.
 
-    An identical name wins the tie-breaks, so `candidates` can omit the rest of the brand.
+    A repeated name wins the tie-breaks, so `candidates` need only share the row's prefix.
     """
-    if row.notes:  # A note may name another variant.
+    repeated = filter_candidates(row, candidates, can_words_agree, does_row_repeat_name)
+    # A note may name another variant, and another spelling of the name may have the stated pack.
+    if row.notes or (row.pack_sizes and not filter_candidates(row, repeated, has_stated_pack)):
         return None
-    rules = (can_words_agree, has_identical_name, _has_stated_company)
-    match = match_row(row, filter_candidates(row, candidates, *rules))
+    match = match_row(row, repeated)
     return match if match.status is RowStatus.MATCHED else None
-
-
-def _has_stated_company(row: NameTerms, candidate: Candidate) -> bool:
-    return not (row.company_word or row.heading_word) or has_same_company(row, candidate)
 
 
 def _drop_superseded(candidates: Sequence[Candidate]) -> Sequence[Candidate]:

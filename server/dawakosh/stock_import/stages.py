@@ -7,13 +7,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dawakosh.catalogue.descriptions import fold_identity_text
-from dawakosh.catalogue.name_parser import parse_medicine_name
 from dawakosh.search.candidates import find_brands_sharing_variants
-from dawakosh.search.keys import extract_name_prefix, fold_ocr_confusions
+from dawakosh.search.keys import fold_ocr_confusions
 from dawakosh.stock_import import lookup
 from dawakosh.stock_import.candidates import Candidate
 from dawakosh.stock_import.lookup import CandidatesByKey
-from dawakosh.stock_import.matching import match_identical_name, match_row
+from dawakosh.stock_import.matching import match_repeated_name, match_row
 from dawakosh.stock_import.name_rules import MIN_DISTINCTIVE_BRAND_LENGTH
 from dawakosh.stock_import.report import ItemDescription
 from dawakosh.stock_import.reviews import (
@@ -40,7 +39,7 @@ async def match_batch(
     matches = await _match_known_texts(session, firm_id, descriptions)
     rows = await to_thread(_extract_rows, set(descriptions).difference(matches))
     inactive = await lookup.fetch_inactive_candidates(session, {row.brand for row in rows.values()})
-    matches |= await _match_identical_names(session, rows, inactive)
+    matches |= await _match_repeated_names(session, rows, inactive)
     remaining_rows = {key: row for key, row in rows.items() if key not in matches}
     matches |= await _match_brands(session, remaining_rows, inactive)
     unknown_rows = {key: row for key, row in rows.items() if matches[key] is NOT_FOUND}
@@ -61,20 +60,18 @@ async def _match_known_texts(
     }
 
 
-async def _match_identical_names(
+async def _match_repeated_names(
     session: AsyncSession, rows: Rows, inactive: CandidatesByKey
 ) -> Matches:
     """Compare each row only with the medicines whose names begin like it."""
-    prefixes = await to_thread(_build_key_prefixes, rows)
     active = await lookup.fetch_prefixed_candidates(
-        session, {prefixes[key]: fold_ocr_confusions(row.brand) for key, row in rows.items()}
+        session, {(row.prefix, row.brand) for row in rows.values()}
     )
-    prefixed_rows = {key: row for key, row in rows.items() if prefixes[key] in active}
+    prefixed_rows = {key: row for key, row in rows.items() if row.prefix in active}
     candidates = {
-        key: active[prefixes[key]] + inactive.get(row.brand, [])
-        for key, row in prefixed_rows.items()
+        key: active[row.prefix] + inactive.get(row.brand, []) for key, row in prefixed_rows.items()
     }
-    return await to_thread(_apply_matcher, match_identical_name, prefixed_rows, candidates)
+    return await to_thread(_apply_matcher, match_repeated_name, prefixed_rows, candidates)
 
 
 async def _match_brands(session: AsyncSession, rows: Rows, inactive: CandidatesByKey) -> Matches:
@@ -101,13 +98,6 @@ async def _fetch_candidates(
     return {
         description: [candidate for key in sorted(keys) for candidate in candidates.get(key, [])]
         for description, keys in brand_keys.items()
-    }
-
-
-def _build_key_prefixes(descriptions: Iterable[ItemDescription]) -> dict[ItemDescription, str]:
-    return {
-        description: fold_ocr_confusions(extract_name_prefix(parse_medicine_name(description.text)))
-        for description in descriptions
     }
 
 

@@ -13,17 +13,20 @@ from dawakosh.catalogue.name_parser import (
     TokenKind,
     parse_medicine_name,
 )
-from dawakosh.search.keys import MIN_BRAND_LENGTH, extract_brand
+from dawakosh.search.keys import MIN_BRAND_LENGTH, extract_brand, extract_name_prefix
 from dawakosh.stock_import import vocabulary
 from dawakosh.stock_import.report import ItemDescription
 
 SUFFIX_CACHE_SIZE = 8192
+PLACEHOLDER_BRAND = "brand"
 FORM_TOKEN_KINDS = (TokenKind.FORM, TokenKind.QUALIFIER)
 
 
 @dataclass(slots=True)
 class NameTerms:
     brand: str
+    prefix: str
+    """The leading words and their number, as they begin `SearchEntry.spelling`."""
     words: tuple[str, ...]
     """Brand, variant and flavour words in order, with abbreviations expanded."""
     words_after_form: frozenset[str]
@@ -49,6 +52,7 @@ def extract_name_terms(name: str) -> NameTerms:
     terms = _parse_suffix_terms(suffix)
     return NameTerms(
         brand=brand,
+        prefix=brand + terms.prefix.removeprefix(PLACEHOLDER_BRAND),
         words=(brand, *terms.words[1:]),
         words_after_form=terms.words_after_form,
         strengths=terms.strengths,
@@ -100,7 +104,7 @@ def _remove_brackets(match: re.Match[str]) -> str:
 @lru_cache(maxsize=SUFFIX_CACHE_SIZE)
 def _parse_suffix_terms(suffix: str) -> NameTerms:
     """Most names share what follows their first word ("500mg Tablet") with many others."""
-    return _parse_terms(f"brand{suffix}")
+    return _parse_terms(PLACEHOLDER_BRAND + suffix)
 
 
 def _parse_terms(text: str) -> NameTerms:
@@ -113,6 +117,7 @@ def _parse_terms(text: str) -> NameTerms:
     has_number_after_form = TokenKind.NUMBER in kinds[form_index:]
     return NameTerms(
         brand=extract_brand(parsed),
+        prefix=extract_name_prefix(parsed),
         words=first_words + _get_words(tokens, parsed.form),
         words_after_form=frozenset(_get_words(tokens[form_index:], parsed.form)),
         strengths=parsed.strengths,

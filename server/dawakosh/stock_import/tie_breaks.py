@@ -12,11 +12,10 @@ def break_ties(row: NameTerms, candidates: Sequence[Candidate]) -> Sequence[Cand
     """Narrow `candidates` by form, exact name and company. Several may remain."""
     if len(candidates) == 1:
         return candidates
-    for rule in (_has_same_form, _has_stated_details):
-        candidates = _prefer_candidates(row, candidates, rule)
-    closest = _prefer_candidates(row, candidates, has_identical_name)
+    candidates = prefer_candidates(row, candidates, _has_same_form, _has_stated_details)
+    closest = prefer_candidates(row, candidates, _has_identical_name)
     if _can_exact_name_win(row, closest):
-        closest = _prefer_candidates(row, closest, _has_exact_name)
+        closest = prefer_candidates(row, closest, _has_exact_name)
     same_company = filter_candidates(row, candidates, has_same_company)
     # When the name points to one medicine and the company to another, both remain.
     agreed = [candidate for candidate in closest if candidate in same_company]
@@ -24,7 +23,7 @@ def break_ties(row: NameTerms, candidates: Sequence[Candidate]) -> Sequence[Cand
 
 
 def merge_packs(row: NameTerms, candidates: Sequence[Candidate]) -> list[Candidate]:
-    """Keep one of the medicines that differ only in pack: the stated pack, else the best ranked."""
+    """Keep one of the medicines that differ only in pack: the closest, else the best ranked."""
     if len(candidates) == 1:
         return list(candidates)
     packs_by_product: dict[object, list[Candidate]] = {}
@@ -34,7 +33,8 @@ def merge_packs(row: NameTerms, candidates: Sequence[Candidate]) -> list[Candida
         product = (name, terms.form_words, candidate.form, candidate.composition)
         packs_by_product.setdefault((product, candidate.company_name), []).append(candidate)
     return [
-        _prefer_candidates(row, packs, _has_stated_pack)[0] for packs in packs_by_product.values()
+        prefer_candidates(row, packs, has_stated_pack, does_row_repeat_name)[0]
+        for packs in packs_by_product.values()
     ]
 
 
@@ -43,18 +43,30 @@ def has_same_company(row: NameTerms, candidate: Candidate) -> bool:
     return bool(candidate.company_word) and candidate.company_word in stated_words
 
 
-def has_identical_name(row: NameTerms, candidate: Candidate) -> bool:
+def has_stated_pack(row: NameTerms, candidate: Candidate) -> bool:
+    return not set(row.pack_sizes).isdisjoint(candidate.pack_sizes)
+
+
+def does_row_repeat_name(row: NameTerms, candidate: Candidate) -> bool:
+    """The row has the name's words and numbers in the same order, and states no other company."""
     terms = candidate.terms
-    is_same_form = row.form == terms.form and get_details(row) == get_details(terms)
-    return is_same_form and _has_exact_name(row, candidate)
+    states_company = bool(row.company_word or row.heading_word)
+    return (
+        row.prefix == terms.prefix
+        and (row.words, row.words_after_form) == (terms.words, terms.words_after_form)
+        and (not states_company or has_same_company(row, candidate))
+        and _has_identical_name(row, candidate)
+    )
 
 
-def _prefer_candidates(
-    row: NameTerms, candidates: Sequence[Candidate], rule: Rule
+def prefer_candidates(
+    row: NameTerms, candidates: Sequence[Candidate], *rules: Rule
 ) -> Sequence[Candidate]:
-    if len(candidates) == 1:
-        return candidates
-    return filter_candidates(row, candidates, rule) or candidates
+    """Apply each of `rules` in turn, unless it would leave no candidate."""
+    for rule in rules:
+        if len(candidates) > 1:
+            candidates = filter_candidates(row, candidates, rule) or candidates
+    return candidates
 
 
 def _can_exact_name_win(row: NameTerms, candidates: Sequence[Candidate]) -> bool:
@@ -85,5 +97,7 @@ def _has_exact_name(row: NameTerms, candidate: Candidate) -> bool:
     )
 
 
-def _has_stated_pack(row: NameTerms, candidate: Candidate) -> bool:
-    return not set(row.pack_sizes).isdisjoint(candidate.pack_sizes)
+def _has_identical_name(row: NameTerms, candidate: Candidate) -> bool:
+    terms = candidate.terms
+    is_same_form = row.form == terms.form and get_details(row) == get_details(terms)
+    return is_same_form and _has_exact_name(row, candidate)
