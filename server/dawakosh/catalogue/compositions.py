@@ -37,8 +37,10 @@ SALT_SYNONYMS = {
     "torsemide": "torasemide",
 }
 # Conventional, lipid and albumin-bound formulations of these have different doses, and catalogues
-# give them all one salt name. A name that states the formulation folds to another key.
-FORMULATION_DEPENDENT_SALTS = frozenset({"amphotericinb", "doxorubicin", "paclitaxel"})
+# give them all one salt name. A salt name with a formulation folds to another key.
+FORMULATION_DEPENDENT_SALTS = frozenset(
+    {"amphotericin", "amphotericinb", "doxorubicin", "doxorubicinhydrochloride", "paclitaxel"}
+)
 PHARMACOPOEIA_SUFFIX = re.compile(r"\s(?:i\.?p|b\.?p|u\.?s\.?p)\.?$")
 WORD_SEPARATOR = re.compile(rf"[\s{re.escape(string.punctuation)}]+")
 PLUS_OUTSIDE_BRACKETS = re.compile(r"\+(?![^()]*\))")

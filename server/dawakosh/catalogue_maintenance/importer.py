@@ -77,7 +77,8 @@ def _build_report(
             f"Rows whose composition may be incomplete: {parser.incomplete_composition_count:,}. "
             "These medicines get no substitutes from this file. Supply one 'composition' column "
             "with every salt and its strength, such as "
-            "'Aceclofenac 100 mg + Paracetamol 325 mg'."
+            "'Aceclofenac 100 mg + Paracetamol 325 mg'. Amphotericin B, doxorubicin and "
+            "paclitaxel also need their formulation, such as 'Doxorubicin (Liposomal) 20 mg'."
         )
     return CatalogueImportOutput(
         created_count=change_counts.created_count,

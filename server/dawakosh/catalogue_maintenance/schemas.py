@@ -69,7 +69,8 @@ class MedicineInput(InputModel):
     )
     confirm_composition: bool = Field(
         default=False,
-        description="Confirms that an unchanged composition, imported as incomplete, is complete.",
+        description="Confirms that an unchanged composition, imported as incomplete, has every "
+        "salt. It does not replace a missing strength or formulation.",
     )
 
 

@@ -9,7 +9,7 @@ down_revision = "0009"
 def upgrade() -> None:
     op.execute("""
         UPDATE medicines SET composition_key = NULL
-        WHERE composition_key ~ '^(amphotericinb|doxorubicin|paclitaxel):[^+]*$'
+        WHERE composition_key ~ '^(amphotericinb?|doxorubicin(hydrochloride)?|paclitaxel):[^+]*$'
     """)
 
 

@@ -144,7 +144,9 @@ def test_arbitrary_text_has_key_only_with_a_digit(text):
     assert parse_composition(text).key is None or any(map(str.isdigit, text))
 
 
-@pytest.mark.parametrize("salt", ["Amphotericin B", "Amphotericin-B IP", "Paclitaxel"])
+@pytest.mark.parametrize(
+    "salt", ["Amphotericin B", "Amphotericin", "Doxorubicin HCl IP", "Paclitaxel"]
+)
 def test_unstated_formulation_has_no_key(salt):
     assert derive_composition_key("Amphovel", parse_composition(f"{salt} 50 mg")) is None
 
