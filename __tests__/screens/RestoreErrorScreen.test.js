@@ -85,6 +85,7 @@ it('allows a new sign-in while reads keep failing', async () => {
 it('leaves the next account neither the draft nor the cache', async () => {
   const nextMember = await createMember();
   const { app, member } = await renderRestoreError();
+  expect(app.getStoredText()).toContain(member.id);
 
   await signOut(app);
   await signIn(app, nextMember.phone);
