@@ -28,7 +28,7 @@ class StockList(Base):
     confirmed_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]
 
-    firm: Mapped[Firm] = relationship(lazy="raise")
+    firm: Mapped[Firm | None] = relationship(lazy="raise")
 
 
 class StockListing(Base):

@@ -53,7 +53,7 @@ async def _list_stockists(
     page_request: PageRequest,
 ) -> Page[StockistOutput]:
     updated_at = build_updated_at(source)
-    return await fetch_page(
+    page = await fetch_page(
         session,
         select(StockList, updated_at)
         .join(source)
@@ -66,10 +66,14 @@ async def _list_stockists(
         build_item=_build_stockist,
         descending=True,
     )
+    return Page(items=[item for item in page.items if item], next_cursor=page.next_cursor)
 
 
-def _build_stockist(stock_list: StockList, updated_at: datetime) -> StockistOutput:
+def _build_stockist(stock_list: StockList, updated_at: datetime) -> StockistOutput | None:
+    """Return None if the account was deleted between the page's statement and the firms'."""
     firm = stock_list.firm
+    if firm is None:
+        return None
     return StockistOutput(
         firm=StockistFirmOutput(
             id=firm.id,

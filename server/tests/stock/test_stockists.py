@@ -1,8 +1,9 @@
 from datetime import timedelta
 from uuid import uuid4
 
+import psycopg
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, event
 
 from dawakosh.auth.models import User
 from dawakosh.firms.models import FirmType, Verification
@@ -150,6 +151,25 @@ async def test_deleted_account_disappears(session, medicine, path, fetch_page):
     await session.commit()
 
     assert get_firm_names(await fetch_page(path)) == []
+
+
+async def test_account_deleted_during_request_is_omitted(
+    session, engine, database_url, medicine, path, fetch_page
+):
+    stockist = await create_stockist(session, medicine)
+
+    def delete_after_page_query(statement, **_):
+        if "FROM stock_lists JOIN" in statement:
+            with psycopg.connect(database_url) as connection:
+                connection.execute("DELETE FROM users WHERE id = %s", [stockist.user.id])
+
+    event.listen(engine.sync_engine, "after_cursor_execute", delete_after_page_query, named=True)
+    try:
+        page = await fetch_page(path)
+    finally:
+        event.remove(engine.sync_engine, "after_cursor_execute", delete_after_page_query)
+
+    assert page["items"] == []
 
 
 async def test_unverified_firm_has_daily_lookup_limit(client, session, path):
