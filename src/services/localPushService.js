@@ -1,5 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 
+import { createTaskQueue } from '../utils/createTaskQueue';
+
 const TOKEN_KEY = 'push:token';
 const KNOWN_IDS_KEY = 'push:knownIds';
 const MAX_KNOWN_ID_COUNT = 200;
@@ -9,13 +11,8 @@ const MAX_KNOWN_ID_COUNT = 200;
  * system's `tray`. See notificationTray.js for the tray's interface.
  */
 export function createLocalPushService({ storage, tray, platform }) {
-  let lastTask = Promise.resolve();
-
   // An event and a background fetch can sync at the same time.
-  function enqueueTask(task) {
-    lastTask = lastTask.then(task, task);
-    return lastTask;
-  }
+  const enqueueTask = createTaskQueue();
 
   /** Resolves to the notifications that no earlier call has recorded. */
   async function recordNotifications(notifications) {

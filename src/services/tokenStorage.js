@@ -1,6 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as Keychain from 'react-native-keychain';
 
+import { createTaskQueue } from '../utils/createTaskQueue';
+
 const KEYCHAIN_ENTRY = { service: 'dawakosh.tokens' };
 const HAS_SIGNED_IN_KEY = 'hasSignedIn';
 
@@ -12,13 +14,8 @@ const HAS_SIGNED_IN_KEY = 'hasSignedIn';
 export function createTokenStorage() {
   // iOS keeps keychain entries after an uninstall, but deletes this database.
   const installationStorage = createAsyncStorage('installation');
-  let lastTask = Promise.resolve();
-
   // A sign-out can start while a refresh is saving its tokens.
-  function enqueueTask(task) {
-    lastTask = lastTask.then(task, task);
-    return lastTask;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function clearTokens() {
     await installationStorage.removeItem(HAS_SIGNED_IN_KEY);
